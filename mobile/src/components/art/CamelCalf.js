@@ -43,11 +43,7 @@ export default function CamelCalf({ width = 160 }) {
         <Ellipse cx={121} cy={72} rx={9} ry={6.5} fill={blush} />
         <Ellipse cx={131} cy={55} rx={6.5} ry={7.5} fill={ink} />
         <Circle cx={133} cy={52} r={2.4} fill={cream} />
-        <Path
-          d="M126 52L121 49M125 56L120 55M153 70Q161 81 178 75"
-          stroke={ink}
-          strokeWidth={2.2}
-        />
+        <Path d="M126 52L121 49M125 56L120 55M153 70Q161 81 178 75" stroke={ink} strokeWidth={2.2} />
       </G>
     </Svg>
   );
