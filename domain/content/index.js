@@ -1,0 +1,3 @@
+export * from './kinds.js';
+export * from './publishing.js';
+export * from './schemas.js';

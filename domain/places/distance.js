@@ -1,0 +1,11 @@
+const EARTH_RADIUS_METRES = 6_371_000;
+
+const radians = (degrees) => (degrees * Math.PI) / 180;
+
+/** The great-circle distance between two `{ lat, lng }` points. */
+export function metresBetween(a, b) {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(haversine));
+}
