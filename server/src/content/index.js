@@ -1,0 +1,3 @@
+import { libraryRoutes } from './routes.js';
+
+export const content = { routes: libraryRoutes };

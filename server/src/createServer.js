@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { Refusal } from '@botam/domain';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { FEATURES } from './features.js';
+import { endpoint } from './http/endpoint.js';
+import { replyWithError } from './http/errors.js';
+import { createRealtime } from './realtime/createRealtime.js';
+
+/**
+ * The whole server, on what is handed in: `db`, `mail.send({ to, subject, text })`, `sms.send({ to, text })` or null,
+ * `photos` (see adapters/photoFolder.js), `clock.now()` and `log`. Pages at `allowedOrigins` may call it too.
+ */
+export function createServer({ db, mail, sms, photos, clock, log, secret, allowedOrigins = [], trustedProxies = [] }) {
+  const app = express();
+  const httpServer = http.createServer({ keepAliveTimeout: 65_000 }, app);
+  const realtime = createRealtime(httpServer, { db, clock, log, features: FEATURES });
+  const services = { db, mail, sms, photos, clock, log, secret, realtime, features: FEATURES };
+
+  app.disable('x-powered-by').disable('etag').set('trust proxy', trustedProxies);
+  // The rest of helmet's headers govern pages, and the console sets them for its own.
+  app.use(helmet.noSniff(), helmet.hsts());
+  if (allowedOrigins.length > 0) app.use(cors({ origin: allowedOrigins, exposedHeaders: ['ETag'], maxAge: 600 }));
+
+  for (const feature of FEATURES) {
+    for (const route of feature.routes) app[route.method](`/api${route.path}`, endpoint(route, services));
+    feature.mount?.(app);
+  }
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(replyWithError(log));
+
+  return {
+    /** Gives the address that it listens on. */
+    async listen(port, host) {
+      await once(httpServer.listen(port, host), 'listening');
+      return `http://${host}:${httpServer.address().port}`;
+    },
+
+    async cleanUp() {
+      for (const feature of FEATURES) await feature.cleanUp?.({ ...services, now: clock.now() });
+    },
+
+    /** Stops listening, and settles once the requests in flight have been answered. */
+    async close() {
+      // A kept-alive connection turns idle only after its last reply.
+      const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
+      await realtime.close();
+      clearInterval(sweep);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { profileRoutes } from './routes.js';
+
+export const profile = { routes: profileRoutes };

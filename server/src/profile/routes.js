@@ -1,0 +1,41 @@
+import { changesSchema } from '@botam/domain';
+import * as z from 'zod';
+import { perHour } from '../http/rateLimit.js';
+import { orNotFound } from '../http/validate.js';
+import { userChannel } from '../realtime/createRealtime.js';
+import { deleteUser, readSnapshot } from './queries.js';
+import { saveChanges } from './saveChanges.js';
+
+export const profileRoutes = [
+  {
+    method: 'get',
+    path: '/me',
+    access: 'account',
+    handle: async ({ db, user }) => orNotFound(await readSnapshot(db, user.id)),
+  },
+  {
+    method: 'post',
+    path: '/me/changes',
+    access: 'account',
+    body: changesSchema,
+    queued: true,
+    limit: perHour('changes', 3000),
+    async handle(context) {
+      const { user, body, revision, realtime, afterCommit } = context;
+      await saveChanges(context, body.changes);
+      afterCommit(() => realtime.emit(userChannel(user.id), 'me:changed', { revision }));
+    },
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    access: 'account',
+    query: z.object({ erasePosts: z.stringbool().default(false) }),
+    async handle(context) {
+      const { db, user, features, realtime, afterCommit } = context;
+      for (const feature of features) await feature.onAccountDelete?.(context);
+      await deleteUser(db, user.id);
+      afterCommit(() => realtime.disconnect(userChannel(user.id)));
+    },
+  },
+];

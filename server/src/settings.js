@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+const url = (protocol, example) => z.string().regex(protocol, `must look like ${example}`);
+const list = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+
+export const databaseSettings = z.object({
+  DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@host/botam'),
+});
+
+export const serverSettings = databaseSettings.extend({
+  APP_SECRET: z.string().min(32, 'must be at least 32 characters long'),
+  SMTP_URL: url(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
+  MAIL_FROM: z.string().includes('@', 'must be an email address'),
+  SMPP_URL: url(/^s?smpp:\/\/./, 'smpp://system-id:password@host:2775').optional(),
+  SMS_FROM: z.string().max(11).default('Botam'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PHOTO_DIR: z.string().default('data/photos'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(3).default(10),
+  TRUSTED_PROXIES: list.default(['loopback']),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+/** Reads the environment. If a setting is missing or wrong, names each such one and ends the process. */
+export function readSettings(schema) {
+  const given = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value.trim() !== ''));
+  const { data, error } = schema.safeParse(given, {
+    error: ({ input }) => (input === undefined ? 'is not set' : 'has a value that is not allowed'),
+  });
+  if (data) return data;
+
+  for (const { path, message } of error.issues) console.error(`The setting ${path[0]} ${message}.`);
+  console.error('See docs/settings.md.');
+  return process.exit(1);
+}
