@@ -1,0 +1,27 @@
+import { useCallback, useMemo, useState } from 'react';
+import { FeedbackContext } from '../context/FeedbackContext.js';
+import ConfirmDialog from './ConfirmDialog.js';
+import Toast from './Toast.js';
+
+export default function FeedbackProvider({ children }) {
+  const [message, setMessage] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const hideMessage = useCallback(() => setMessage(null), []);
+
+  const feedback = useMemo(
+    () => ({
+      toast: (text, options) => setMessage({ text, ...options }),
+      confirm: (words) =>
+        new Promise((onAnswer) => setQuestion({ ...words, onAnswer })).finally(() => setQuestion(null)),
+    }),
+    [],
+  );
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {message && <Toast {...message} onGone={hideMessage} />}
+      {question && <ConfirmDialog {...question} />}
+    </FeedbackContext>
+  );
+}

@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { GAP, GUTTER } from '../constants/theme.js';
+import { useRefreshControl } from '../hooks/useRefreshControl.js';
+import Button from './Button.js';
+
+const Separator = () => <View style={styles.separator} />;
+const idOf = ({ id }) => id;
+// By default FlashList holds on to the row in view, which would leave new first rows hidden above it.
+const FROM_THE_TOP = { disabled: true };
+
+/**
+ * A long list of cards, for a `<Screen scroll={false}>`. Rows are recycled, so they must keep no state of their own.
+ * `action` holds the props of a Button that floats over its corner.
+ */
+export default function List({ header, empty, action, onRefresh, ...props }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        keyExtractor={idOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        refreshControl={useRefreshControl(onRefresh)}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+        ListEmptyComponent={empty}
+        ItemSeparatorComponent={Separator}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
+        {...props}
+      />
+      {action && <Button style={[styles.action, { boxShadow: `0 4px 12px ${colors.shade}` }]} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: GAP, paddingBottom: GAP },
+  separator: { height: GAP },
+  action: { position: 'absolute', right: GUTTER, bottom: GUTTER, maxWidth: '90%', borderRadius: 16 },
+});

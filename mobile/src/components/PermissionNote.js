@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useCore } from '../context/CoreContext.js';
+import { usePushPermission } from '../hooks/useAccount.js';
+import { useAttempt } from '../hooks/useAttempt.js';
+import Note from './Note.js';
+
+/** Shows only while reminders cannot reach her, and leads to where she can allow them. */
+export default function PermissionNote() {
+  const { t } = useTranslation();
+  const { reminders, services } = useCore();
+  const attempt = useAttempt();
+  const permission = usePushPermission();
+  if (permission !== 'undetermined' && permission !== 'denied') return null;
+
+  const denied = permission === 'denied';
+  return (
+    <Note
+      icon={denied ? 'bell-off-outline' : 'bell-outline'}
+      text={t(denied ? 'notifications.denied' : 'notifications.ask')}
+      action={t(denied ? 'notifications.openSettings' : 'notifications.allow')}
+      onPress={() => attempt(denied ? services.push.openSettings : reminders.askPermission)}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../constants/theme.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+
+export default function ScreenHeader({ title, subtitle, home, actions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0].key === key);
+
+  return (
+    <View style={[styles.header, !isFirst && styles.withBack]}>
+      {!isFirst && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
+      <View style={styles.words}>
+        {title ? (
+          <AppText variant={home ? 'title' : 'heading'} level={1}>
+            {title}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {actions}
+      {home && (
+        <IconButton
+          icon="account"
+          fill="card"
+          label={t('profile.title')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
+  withBack: { gap: 0, paddingHorizontal: 4 },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import AppText from './AppText.js';
+import CountBadge from './CountBadge.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+
+export default function TabButton({ icon, label, count, selected, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const tone = selected ? 'rose' : 'muted';
+
+  return (
+    <Touchable
+      role="tab"
+      label={count > 0 ? t('tabs.withNew', { tab: label, number: count }) : label}
+      selected={selected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.circle, { backgroundColor: selected ? colors.roseTint : colors.card }]}>
+        <Icon name={icon} tone={tone} />
+        <CountBadge count={count} />
+      </View>
+      <AppText variant={selected ? 'label' : 'caption'} tone={tone} maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flexGrow: 1, minWidth: '22%', alignItems: 'center', paddingVertical: 6 },
+  circle: { width: 38, height: 38, borderRadius: 19, alignItems: 'center', justifyContent: 'center' },
+  label: { fontSize: 12, lineHeight: 18 },
+});

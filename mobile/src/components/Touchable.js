@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TOUCH_SIZE } from '../constants/theme.js';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** What every control is made of. `label` is what the screen reader says, and the linter insists on it. */
+export default function Touchable({
+  label,
+  role = 'button',
+  checked,
+  selected,
+  expanded,
+  busy,
+  disabled,
+  style,
+  ...props
+}) {
+  const [pressed] = useState(() => new Animated.Value(0));
+  const smallest = useReducedMotion() ? 1 : 0.97;
+
+  const springTo = (toValue) => () =>
+    Animated.spring(pressed, { toValue, speed: 40, bounciness: 6, useNativeDriver: Platform.OS !== 'web' }).start();
+  const between = (...outputRange) => pressed.interpolate({ inputRange: [0, 1], outputRange });
+
+  return (
+    <AnimatedPressable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      aria-selected={selected}
+      aria-expanded={expanded}
+      aria-busy={busy}
+      disabled={Boolean(disabled || busy)}
+      onPressIn={springTo(1)}
+      onPressOut={springTo(0)}
+      style={[
+        styles.reach,
+        style,
+        { opacity: between(disabled ? 0.6 : 1, 0.7), transform: [{ scale: between(1, smallest) }] },
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  reach: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText.js';
+import Touchable from '../Touchable.js';
+
+const PAGES = { Terms: 'profile.terms', Privacy: 'profile.privacy' };
+
+export default function Consent() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  return (
+    <View>
+      <AppText variant="caption" tone="muted">
+        {t('signIn.consent')}
+      </AppText>
+      {Object.entries(PAGES).map(([screen, title]) => (
+        <Touchable key={screen} label={t(title)} style={styles.link} onPress={() => navigate(screen)}>
+          <AppText variant="label" tone="primary" style={styles.underlined}>
+            {t(title)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center', alignSelf: 'flex-start' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,17 @@
+import { RESEND_SECONDS } from '@botam/domain';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useToday.js';
+import Button from '../Button.js';
+
+export default function ResendButton({ sentAt, ...props }) {
+  const { t } = useTranslation();
+  const seconds = RESEND_SECONDS - Math.max(0, Math.floor((useNow(1000) - sentAt) / 1000));
+
+  return (
+    <Button
+      label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
+      disabled={seconds > 0}
+      {...props}
+    />
+  );
+}

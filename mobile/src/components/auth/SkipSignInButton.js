@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useLeaveSignIn } from '../../hooks/useLeaveSignIn.js';
+import Button from '../Button.js';
+
+export default function SkipSignInButton() {
+  const { t } = useTranslation();
+  const { isGuest } = useAccount();
+  const leave = useLeaveSignIn();
+
+  return <Button kind="plain" label={t(isGuest ? 'signIn.asGuest' : 'signIn.notNow')} onPress={leave} />;
+}

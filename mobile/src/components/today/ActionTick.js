@@ -1,0 +1,50 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useWeek } from '../../hooks/useWeek.js';
+import AppText from '../AppText.js';
+import Icon from '../Icon.js';
+import Touchable from '../Touchable.js';
+
+/** A week's action with its tick. `quiet` is for last week's, which must not compete with this week's. */
+export default function ActionTick({ week, quiet, onPress }) {
+  const { t, language } = useLocale();
+  const { colors } = useTheme();
+  const { card, done, setDone } = useWeek(week);
+  if (!card) return null;
+
+  const caption = t(quiet ? 'today.lastAction' : 'today.action');
+  const tone = quiet && !done ? 'muted' : 'green';
+
+  function toggle() {
+    if (!done) notificationAsync(NotificationFeedbackType.Success);
+    onPress?.();
+    setDone(!done);
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      label={`${caption}: ${card.action[language]}`}
+      checked={done}
+      onPress={toggle}
+      style={[styles.tick, !quiet && { paddingVertical: 12, backgroundColor: colors.greenTint }]}
+    >
+      <View style={styles.words}>
+        <AppText variant="caption" tone={tone}>
+          {quiet ? `${caption}: ${card.action[language]}` : caption}
+          {done && ` · ${t('today.actionDone')}`}
+        </AppText>
+        {!quiet && <AppText variant="strong">{card.action[language]}</AppText>}
+      </View>
+      <Icon name={done ? 'check-circle' : 'circle-outline'} size={32} tone={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, borderRadius: RADIUS.control },
+  words: { flex: 1 },
+});

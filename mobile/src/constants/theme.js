@@ -1,0 +1,49 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { PALETTES } from './palettes.js';
+
+export const FONT = { regular: 'Nunito_400Regular', bold: 'Nunito_700Bold' };
+
+export const TYPE = {
+  title: { fontFamily: FONT.bold, fontSize: 28, lineHeight: 36 },
+  heading: { fontFamily: FONT.bold, fontSize: 22, lineHeight: 28 },
+  subheading: { fontFamily: FONT.bold, fontSize: 18, lineHeight: 24 },
+  strong: { fontFamily: FONT.bold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 23 },
+  label: { fontFamily: FONT.bold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
+};
+
+export const RADIUS = { card: 20, control: 12, round: 999 };
+
+/** The least width and height of anything that can be tapped. */
+export const TOUCH_SIZE = 48;
+
+/** The margin at both sides of a screen, and the gap between its cards. */
+export const GUTTER = 16;
+export const GAP = 12;
+
+const fonts = configureFonts({ config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 } });
+
+/** Our tokens, and Paper's own names for them. */
+const paperTheme = (base, palette) => ({
+  ...base,
+  fonts,
+  colors: {
+    ...base.colors,
+    ...palette,
+    background: palette.gradient[1],
+    surface: palette.card,
+    surfaceVariant: palette.line,
+    onSurface: palette.text,
+    onSurfaceVariant: palette.muted,
+    inverseSurface: palette.text,
+    inverseOnSurface: palette.card,
+    inversePrimary: palette.primaryTint,
+    error: palette.rose,
+  },
+});
+
+export const THEME = {
+  light: paperTheme(MD3LightTheme, PALETTES.light),
+  dark: paperTheme(MD3DarkTheme, PALETTES.dark),
+};

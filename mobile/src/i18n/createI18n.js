@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, and without it i18next silently picks the wrong Russian forms.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/kk.js';
+import '@formatjs/intl-pluralrules/locale-data/ru.js';
+import { createInstance } from 'i18next';
+import kk from './kk/index.js';
+import ru from './ru/index.js';
+
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: false,
+    resources: {},
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+
+  // Merged deeply, so that each feature's file can add its own `errors`, `fields`, `writes` and `reminders`.
+  for (const [code, files] of Object.entries({ kk, ru })) {
+    for (const texts of files) i18n.addResourceBundle(code, 'translation', texts, true);
+  }
+  return i18n;
+}

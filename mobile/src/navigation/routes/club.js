@@ -1,0 +1,3 @@
+import ClubScreen from '../../screens/club/ClubScreen.js';
+
+export default [{ name: 'Club', screen: () => ClubScreen, path: 'club', tab: 'Club' }];

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/Screen.js';
+
+export default function GuideScreen() {
+  const { t } = useTranslation();
+  return <Screen home title={t('tabs.guide')} />;
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import Markdown from '../../components/Markdown.js';
+import SupportRow from '../../components/profile/SupportRow.js';
+import Screen from '../../components/Screen.js';
+
+const PAGES = { Terms: 'terms', Privacy: 'privacy' };
+
+export default function LegalScreen({ route }) {
+  const { t } = useTranslation();
+  const page = PAGES[route.name];
+
+  return (
+    <Screen title={t(`profile.${page}`)}>
+      <Card>
+        <Markdown text={t(`legal.${page}`)} />
+      </Card>
+      <Card rows>
+        <SupportRow />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { isFollowingWeeks } from '@botam/domain';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import PaymentsRow from '../../components/payments/PaymentsRow.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import SyncNote from '../../components/SyncNote.js';
+import JourneyBar from '../../components/today/JourneyBar.js';
+import NoWeekCard from '../../components/today/NoWeekCard.js';
+import ThisWeek from '../../components/today/ThisWeek.js';
+import NextVisitRow from '../../components/vaccines/NextVisitRow.js';
+import { useCore } from '../../context/CoreContext.js';
+import { useStage } from '../../hooks/useStage.js';
+import { useStageWords } from '../../hooks/useStageWords.js';
+
+export default function TodayScreen({ navigation: { navigate } }) {
+  const { t } = useTranslation();
+  const { sync } = useCore();
+  const { stageTitle, stageDetails } = useStageWords();
+  const stage = useStage();
+  const onJourney = isFollowingWeeks(stage) || stage.complete;
+
+  return (
+    <Screen home title={stageTitle(stage) ?? t('tabs.today')} subtitle={stageDetails(stage)} onRefresh={sync}>
+      {onJourney && <JourneyBar stage={stage} />}
+      <SyncNote />
+      {isFollowingWeeks(stage) ? <ThisWeek key={stage.weekKey} stage={stage} /> : <NoWeekCard stage={stage} />}
+      <Card rows>
+        <PaymentsRow />
+        <NextVisitRow />
+        <Row
+          icon="medical-bag"
+          tone="rose"
+          title={t('today.whenToCall')}
+          subtitle={t('today.whenToCallHint')}
+          onPress={() => navigate('WhenToCall')}
+        />
+        {onJourney && (
+          <Row
+            icon="calendar-month"
+            tone="green"
+            title={t('today.weeks')}
+            subtitle={t('today.weeksHint')}
+            onPress={() => navigate('Weeks')}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}
