@@ -1,0 +1,1 @@
+module.exports = require('@botam/mobile/metro.config.cjs');

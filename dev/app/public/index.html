@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="ru">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <title>Ботам</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+        background: light-dark(#f4f1f8, #15100e);
+      }
+      /* The transform keeps sheets and dialogs, which are fixed to the page, within the phone's width too. */
+      html body {
+        max-width: 420px;
+        margin: 0 auto;
+        overflow: hidden;
+        transform: translateX(0);
+        box-shadow: 0 0 40px rgb(46 58 89 / 20%);
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <main id="root"></main>
+  </body>
+</html>

@@ -1,0 +1,2 @@
+export async function watchConsole() {}
+export async function buildConsole() {}

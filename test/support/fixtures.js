@@ -1,0 +1,40 @@
+import { test as base, expect } from '@playwright/test';
+import { startTestSystem } from '../../dev/testSystem.js';
+import { openPhone } from './phone.js';
+import { serveWebApp } from './webBuild.js';
+
+export { inDays, TODAY } from '../../dev/standIns/testClock.js';
+export { expect };
+
+/** Each test has a `system` of its own, with the library published, and opens phones on it with `openPhone`. */
+export const test = base.extend({
+  appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const app = await serveWebApp();
+      await provide(app.url);
+      app.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async system({ appUrl }, provide) {
+    const system = await startTestSystem({ template: process.env.TEMPLATE_DATABASE, allowedOrigins: [appUrl] });
+    await provide(system);
+    await system.stop();
+  },
+
+  async openPhone({ browser, system, appUrl }, provide) {
+    const phones = [];
+    await provide(async (options) => {
+      const phone = await openPhone({ browser, system, appUrl }, options);
+      phones.push(phone);
+      return phone;
+    });
+    await Promise.all(phones.map(({ page }) => page.context().close()));
+    expect(
+      phones.flatMap(({ errors }) => errors),
+      'errors in the console',
+    ).toEqual([]);
+  },
+});

@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import { runExpo } from '../../dev/expo.js';
+
+const BUILD = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
+
+/** Exports the dev entry for the browser, minified as a release is. */
+export async function buildWebApp() {
+  const expo = runExpo(['export', '--platform', 'web'], { silent: true, env: { NODE_ENV: 'production' } });
+  const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout), text(expo.stderr)]);
+  if (code !== 0) throw new Error(`The app did not build:\n${output.join('\n')}`);
+}
+
+export async function serveWebApp() {
+  const server = express()
+    .use(express.static(BUILD))
+    .use((request, response) => response.sendFile('index.html', { root: BUILD }))
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close().closeAllConnections() };
+}
