@@ -1,1 +1,1 @@
-export const MODERATION_ERRORS = {};
+export const MODERATION_ERRORS = { own_post_report: 409 };

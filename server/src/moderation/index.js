@@ -1,1 +1,3 @@
-export const moderation = { routes: [] };
+import { reportRoutes } from './reportRoutes.js';
+
+export const moderation = { routes: reportRoutes };

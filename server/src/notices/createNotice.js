@@ -1,0 +1,34 @@
+import sql, { join } from 'sql-template-tag';
+import { userChannel } from '../realtime/createRealtime.js';
+
+/** After the commit, tells every connected device of `userId` to refetch its notices. The event has no data. */
+export function emitNoticesChanged({ realtime, afterCommit }, userId) {
+  afterCommit(() => realtime.emit(userChannel(userId), 'notices:changed', {}));
+}
+
+/**
+ * Stores a notice within the current write. Does nothing when `userId` is null (a deleted account) or the acting user.
+ * `targetId` is the question or room, and `sourceId` the post that caused the notice.
+ */
+export async function createNotice(context, { userId, kind, targetId, sourceId = null, sourceType = null }) {
+  const { db, user, now } = context;
+  if (!userId || userId === user.id) return;
+
+  // The row lock makes a concurrent account deletion skip the insert instead of violating the foreign key.
+  await db.run(sql`
+    insert into notices (user_id, kind, target_id, source_id, source_type, created_at)
+    select id, ${kind}, ${targetId}, ${sourceId}, ${sourceType}, ${now} from users where id = ${userId} for key share`);
+  emitNoticesChanged(context, userId);
+}
+
+/** Deletes, within the current write, the notices that match every given id. At least one id is required. */
+export async function deleteNotices(context, { targetId, sourceId }) {
+  const conditions = [];
+  if (targetId) conditions.push(sql`target_id = ${targetId}`);
+  if (sourceId) conditions.push(sql`source_id = ${sourceId}`);
+
+  const rows = await context.db.all(sql`
+    with deleted as (delete from notices where ${join(conditions, ' and ')} returning user_id)
+    select distinct user_id as "userId" from deleted`);
+  for (const { userId } of rows) emitNoticesChanged(context, userId);
+}
