@@ -1,1 +1,3 @@
-export * from './latestRuleSet.js';
+export * from './estimate.js';
+export { latestRuleSet } from './latestRuleSet.js';
+export { RULE_SET_PARAMETERS, ruleSetSchema } from './ruleSet.js';

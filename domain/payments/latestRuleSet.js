@@ -1,6 +1,14 @@
-/** '2026.10' is the tenth edition for 2026. */
-const editionOf = ({ version }) => Number(version.split('.')[1]);
+/** Sorts versions in ascending order by year, then by edition: '2026.9' precedes '2026.10'. */
+export function compareRuleVersions(first, second) {
+  const [firstYear, firstEdition] = first.split('.').map(Number);
+  const [secondYear, secondEdition] = second.split('.').map(Number);
+  return firstYear - secondYear || firstEdition - secondEdition;
+}
 
-/** The newest edition of the newest year, or undefined if there is none. */
-export const latestRuleSet = (ruleSets) =>
-  [...ruleSets].sort((a, b) => b.year - a.year || editionOf(b) - editionOf(a))[0];
+/** Returns the rule set with the highest version, or undefined when `ruleSets` is empty. */
+export const latestRuleSet = (ruleSets) => [...ruleSets].sort((a, b) => compareRuleVersions(b.version, a.version))[0];
+
+/** Returns the latest rule set of `year`, else of the newest earlier year, else undefined. */
+export const findRuleSet = (ruleSets, year) => latestRuleSet(ruleSets.filter((ruleSet) => ruleSet.year <= year));
+
+export const getYear = (dateOrVersion) => Number(dateOrVersion.slice(0, 4));
