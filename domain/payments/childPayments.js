@@ -1,4 +1,4 @@
-import { addMonths } from '../time/calendar.js';
+import { getApplicationPeriod } from './application.js';
 import { createStep, roundUpProduct, sumAmounts } from './arithmetic.js';
 import { calculateAverageBase } from './base.js';
 import { findRuleSet, getYear } from './latestRuleSet.js';
@@ -25,7 +25,6 @@ function buildBirthGrant(inputs, ruleSet) {
     ...pricing,
     frequency: 'once',
     payer: 'budget',
-    applyBy: addMonths(inputs.date, ruleSet.birthGrant.applyWithinMonths),
     periods: [{ ...pricing, count: 1 }],
     steps,
   };
@@ -69,10 +68,13 @@ function applyAllowanceFloor(insuredAmount, allowanceStep) {
 }
 
 function buildChildcare(inputs, ruleSet, ruleSets) {
-  const terms = { kind: 'childcare', applyBy: addMonths(inputs.date, ruleSet.childcare.applyWithinMonths) };
   const listAllowanceSteps = (yearRuleSet) => listChildSteps(inputs, yearRuleSet.allowance, yearRuleSet);
   if (inputs.contributionMonths === 0) {
-    return { ...terms, payer: 'budget', ...buildMonthlyPayment(inputs, ruleSet, ruleSets, listAllowanceSteps) };
+    return {
+      kind: 'childcare',
+      payer: 'budget',
+      ...buildMonthlyPayment(inputs, ruleSet, ruleSets, listAllowanceSteps),
+    };
   }
 
   const insured = calculateInsuredChildcare(inputs, ruleSet);
@@ -80,8 +82,8 @@ function buildChildcare(inputs, ruleSet, ruleSets) {
     listAllowanceSteps(yearRuleSet).map((step) => applyAllowanceFloor(insured.amount, step)),
   );
   return {
-    ...terms,
     ...monthly,
+    kind: 'childcare',
     payer: 'fund',
     // The birth date decides the insured amount. Only its floor follows each instalment's year.
     year: getYear(inputs.date),
@@ -96,7 +98,7 @@ function buildLargeFamilyAllowance(inputs, ruleSet, ruleSets, childCount) {
     const multiple = largeFamily[FAMILY_SIZE_FIELDS[childCount]] ?? largeFamily.perChildFromEightMrp * childCount;
     return [createMrpStep('family_mrp', { childCount }, multiple, yearRuleSet)];
   });
-  return { kind: 'large_family', payer: 'budget', applyBy: null, ...monthly };
+  return { kind: 'large_family', payer: 'budget', ...monthly };
 }
 
 /** Lists the payments that follow the birth. `ruleSet` is the one that applies on `inputs.date`. */
@@ -108,7 +110,7 @@ export function listChildPayments(inputs, ruleSet, ruleSets) {
   }
   return payments.map((payment) => ({
     ...payment,
-    applyFrom: inputs.date,
+    ...getApplicationPeriod(payment.kind, { birthDate: inputs.date, decidingDate: inputs.date }, ruleSet),
     window: getTransferWindow(inputs.date, payment.payer, ruleSet),
   }));
 }

@@ -1,9 +1,8 @@
 import { listChildPayments } from './childPayments.js';
 import { compareRuleVersions, findRuleSet, getYear } from './latestRuleSet.js';
-import { getLeaveStart, listLeavePayments } from './leavePayments.js';
+import { getLeaveStart, LEAVE_PAYMENT_KINDS, listLeavePayments } from './leavePayments.js';
 import { summarizePayments } from './schedule.js';
 
-const LEAVE_PAYMENT_KINDS = ['maternity', 'maternity_top_up'];
 export const PAYMENT_KINDS = [...LEAVE_PAYMENT_KINDS, 'birth_grant', 'childcare', 'large_family'];
 
 function applyDefaults(inputs) {
@@ -15,7 +14,6 @@ function applyDefaults(inputs) {
     monthsOfLast12: Math.min(inputs.monthsOfLast12 ?? 12, contributionMonths),
     childOrder: inputs.childOrder ?? 1,
     babies: inputs.babies ?? (inputs.birthType === 'multiple' ? 2 : 1),
-    dueDate: inputs.dueDate ?? inputs.date,
   };
 }
 

@@ -1,17 +1,20 @@
-import { addDays, addMonths } from '../time/calendar.js';
+import { addDays } from '../time/calendar.js';
+import { getApplicationPeriod } from './application.js';
 import { createStep, roundUpProduct } from './arithmetic.js';
 import { calculateAverageBase } from './base.js';
 import { getYear } from './latestRuleSet.js';
 import { getTransferWindow } from './schedule.js';
+
+export const LEAVE_PAYMENT_KINDS = ['maternity', 'maternity_top_up'];
 
 function getLeaveDays({ nuclearZone }, { maternity }) {
   if (nuclearZone) return { before: maternity.nuclearDaysBefore, after: maternity.nuclearDaysAfter };
   return { before: maternity.daysBefore, after: maternity.daysAfter };
 }
 
-/** Returns the first day of leave, counted back from `inputs.dueDate` and never later than the birth. */
+/** Returns the first day of leave, counted back from the due date and never later than `inputs.date`. */
 export function getLeaveStart(inputs, ruleSet) {
-  const plannedStart = addDays(inputs.dueDate, -getLeaveDays(inputs, ruleSet).before);
+  const plannedStart = addDays(inputs.dueDate ?? inputs.date, -getLeaveDays(inputs, ruleSet).before);
   return plannedStart < inputs.date ? plannedStart : inputs.date;
 }
 
@@ -29,27 +32,27 @@ function calculateLeavePay(inputs, ruleSet, days) {
 
 /** Lists the maternity payment and its top-up, omitting those that come to 0. */
 export function listLeavePayments(inputs, ruleSet, leaveStart) {
-  function buildPayment(kind, days, applyFrom) {
+  function buildPayment(kind, days) {
     const { amount, steps } = calculateLeavePay(inputs, ruleSet, days);
     const rules = { year: getYear(leaveStart), ruleVersion: ruleSet.version };
+    const application = getApplicationPeriod(kind, { birthDate: inputs.date, decidingDate: leaveStart }, ruleSet);
     return {
       kind,
       amount,
       ...rules,
       frequency: 'once',
       payer: 'fund',
-      applyFrom,
-      applyBy: addMonths(leaveStart, ruleSet.maternity.applyWithinMonths),
-      window: getTransferWindow(applyFrom, 'fund', ruleSet),
+      ...application,
+      window: getTransferWindow(application.applyFrom, 'fund', ruleSet),
       periods: [{ ...rules, amount, count: 1 }],
       steps,
     };
   }
 
   const { before, after } = getLeaveDays(inputs, ruleSet);
-  const payments = [buildPayment('maternity', before + after, leaveStart)];
+  const payments = [buildPayment('maternity', before + after)];
   if (inputs.birthType !== 'normal' || inputs.babies > 1) {
-    payments.push(buildPayment('maternity_top_up', ruleSet.maternity.topUpDays, inputs.date));
+    payments.push(buildPayment('maternity_top_up', ruleSet.maternity.topUpDays));
   }
   return payments.filter(({ amount }) => amount > 0);
 }

@@ -29,7 +29,7 @@ export function buildYearlyPeriods({ birthDate, monthCount, ruleSets, getAmount 
 }
 
 /** Lists the transfers of a payment as `{ index, month, amount }`, from the month in which its window ends. */
-export const listTransfers = ({ periods, window }) =>
+const listTransfers = ({ periods, window }) =>
   periods
     .flatMap(({ amount, count }) => Array(count).fill(amount))
     .map((amount, index) => ({ index, month: shiftMonth(window.to, index), amount }));
@@ -53,4 +53,15 @@ export function summarizePayments(payments) {
     },
     months: transfers.length > 0 ? sumByMonth(transfers) : [],
   };
+}
+
+/** Merges consecutive `months` with the same amount into `{ from, to, amount }` ranges. */
+export function mergeEqualMonths(months) {
+  const ranges = [];
+  for (const { month, amount } of months) {
+    const previous = ranges.at(-1);
+    if (previous?.amount === amount) previous.to = month;
+    else ranges.push({ from: month, to: month, amount });
+  }
+  return ranges;
 }
