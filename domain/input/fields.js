@@ -31,9 +31,15 @@ export const bilingualText = (max) => z.object({ kk: requiredText(max), ru: requ
 
 export const uuid = z.guid().toLowerCase();
 
-export const calendarDate = z.iso.date().refine((date) => date >= '1900' && date < '2100');
+const hasSupportedYear = (isoText) => isoText >= '1900' && isoText < '2100';
 
-export const timestamp = z.iso.datetime({ offset: true });
+export const calendarDate = z.iso.date().refine(hasSupportedYear);
+
+// ISO 8601 allows UTC offsets up to 23:59, but PostgreSQL rejects those from 16:00.
+export const timestamp = z.iso
+  .datetime({ offset: true })
+  .regex(/(?:Z|[+-](?:0\d|1[0-5]):\d\d)$/)
+  .refine(hasSupportedYear);
 
 /** Typed text that `parse` turns into a value, or refuses with `code`. */
 export const typed = (parse, code) =>
