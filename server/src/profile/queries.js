@@ -1,5 +1,5 @@
 import { COLLECTIONS, DEFAULT_PROFILE } from '@botam/domain';
-import sql, { empty, join, raw } from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
 
 const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
@@ -34,26 +34,27 @@ export const updateProfile = (db, userId, { fields }) =>
     update users set (${columnsOf(fields)}) = (select ${columnsOf(fields)} from ${asRow('users', fields)})
     where id = ${userId}`);
 
-/** Does nothing if the record's parent has been deleted. */
-export function upsertRecord(db, userId, { collection, id, fields }) {
+/** Returns a SQL condition that is false when `fields` refers to a parent record that does not exist. */
+function buildParentCondition(userId, collection, fields) {
   const { parent } = COLLECTIONS[collection];
-  const whileParentExists = parent
-    ? sql`where exists (
-        select from ${identifier(parent.collection)} where user_id = ${userId} and id = ${fields[parent.field]})`
-    : empty;
+  if (!parent || !(parent.field in fields)) return sql`true`;
+  return sql`exists (
+    select from ${identifier(parent.collection)} where user_id = ${userId} and id = ${fields[parent.field]})`;
+}
 
-  return db.run(sql`
+export const upsertRecord = (db, userId, { collection, id, fields }) =>
+  db.run(sql`
     insert into ${identifier(collection)} (user_id, id, ${columnsOf(fields)})
-    select ${userId}, id, ${columnsOf(fields)} from ${asRow(collection, { id, ...fields })} ${whileParentExists}
+    select ${userId}, id, ${columnsOf(fields)} from ${asRow(collection, { id, ...fields })}
+    where ${buildParentCondition(userId, collection, fields)}
     on conflict (user_id, id) do update
     set ${join(Object.keys(fields).map((name) => sql`${identifier(name)} = excluded.${identifier(name)}`))}`);
-}
 
 export const updateRecord = (db, userId, { collection, id, fields }) =>
   db.run(sql`
     update ${identifier(collection)}
     set (${columnsOf(fields)}) = (select ${columnsOf(fields)} from ${asRow(collection, fields)})
-    where user_id = ${userId} and id = ${id}`);
+    where user_id = ${userId} and id = ${id} and ${buildParentCondition(userId, collection, fields)}`);
 
 export const deleteRecord = (db, userId, { collection, id }) =>
   db.run(sql`delete from ${identifier(collection)} where user_id = ${userId} and id = ${id}`);
