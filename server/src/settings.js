@@ -1,23 +1,38 @@
 import * as z from 'zod';
 
-const url = (protocol, example) => z.string().regex(protocol, `must look like ${example}`);
-const list = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+// An unparsable URL would otherwise fail in an adapter, with an error that prints the URL and its password.
+const buildUrlSchema = (protocolPattern, example) =>
+  z
+    .string()
+    .refine(
+      (value) => protocolPattern.test(value) && URL.canParse(value),
+      `must look like ${example}, with special characters in the password percent-encoded`,
+    );
+
+const proxyAddress = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list IP addresses, subnets, "loopback", "linklocal" or "uniquelocal", separated by commas',
+);
+const proxyList = z
+  .string()
+  .transform((value) => value.split(',').map((item) => item.trim()))
+  .pipe(z.array(proxyAddress));
 
 export const databaseSettings = z.object({
-  DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@host/botam'),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/botam'),
 });
 
 export const serverSettings = databaseSettings.extend({
   APP_SECRET: z.string().min(32, 'must be at least 32 characters long'),
-  SMTP_URL: url(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
+  SMTP_URL: buildUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().includes('@', 'must be an email address'),
-  SMPP_URL: url(/^s?smpp:\/\/./, 'smpp://system-id:password@host:2775').optional(),
+  SMPP_URL: buildUrlSchema(/^s?smpp:\/\/./, 'smpp://system-id:password@host:2775').optional(),
   SMS_FROM: z.string().max(11).default('Botam'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PHOTO_DIR: z.string().default('data/photos'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(3).default(10),
-  TRUSTED_PROXIES: list.default(['loopback']),
+  TRUSTED_PROXIES: proxyList.default(['loopback']),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
