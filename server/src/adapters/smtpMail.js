@@ -1,11 +1,9 @@
 import nodemailer from 'nodemailer';
 
-// She is watching a spinner, so a silent mail server is given up on well before the app gives up on us.
-const TIMEOUT_MS = 10_000;
-
-export function createSmtpMail({ url, from }) {
+/** `timeoutMs` must stay below the app's request timeout, so that the user gets `code_not_sent` and can retry. */
+export function createSmtpMail({ url, from, timeoutMs = 10_000 }) {
   const transport = nodemailer.createTransport(
-    { url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
+    { url, connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs },
     { from },
   );
   return { send: ({ to, subject, text }) => transport.sendMail({ to, subject, text }) };

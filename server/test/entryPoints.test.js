@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { after, before, describe, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { createApiClient } from '../../dev/apiClient.js';
+import { databaseUrl } from '../../dev/databases.js';
+import { startTestSystem } from '../../dev/testSystem.js';
+import { signIn } from './support/signIn.js';
+import { startSmppListener } from './support/smppListener.js';
+import { startSmtpListener } from './support/smtpListener.js';
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+const [system, smtp, smpp] = await Promise.all([startTestSystem(), startSmtpListener(), startSmppListener()]);
+after(() => Promise.all([system.stop(), smtp.stop(), smpp.stop()]));
+
+const SETTINGS = {
+  DATABASE_URL: system.databaseUrl,
+  APP_SECRET: 's'.repeat(32),
+  SMTP_URL: smtp.url,
+  MAIL_FROM: 'hello@botam.test',
+  SMPP_URL: smpp.url,
+  PHOTO_DIR: system.photoFolder,
+  HOST: '127.0.0.1',
+  PORT: '0',
+};
+
+const buildOptions = (settings) => ({ cwd: ROOT_DIRECTORY, env: { ...process.env, ...SETTINGS, ...settings } });
+
+const runCommand = (command, args, settings) =>
+  new Promise((resolve) => {
+    execFile(command, args, buildOptions(settings), (error, stdout, stderr) =>
+      resolve({ exitCode: error?.code ?? 0, stderr }),
+    );
+  });
+const runServer = (settings) => runCommand(process.execPath, ['server/index.js'], settings);
+const runStaff = (...args) => runCommand(process.execPath, ['server/bin/staff.js', ...args]);
+
+async function waitForServerUrl(child) {
+  for await (const line of createInterface(child.stdout)) {
+    const url = /listening on ([^"]+)/.exec(line)?.[1];
+    if (url) return url;
+  }
+  throw new Error('server/index.js exited before listening');
+}
+
+describe('server/index.js with invalid settings', { concurrency: true }, () => {
+  test('exits with 1 and names each missing or blank setting', async () => {
+    const missing = { DATABASE_URL: undefined, APP_SECRET: ' ', SMTP_URL: '', MAIL_FROM: undefined };
+    const { exitCode, stderr } = await runServer(missing);
+
+    assert.equal(exitCode, 1);
+    assert.deepEqual(stderr.match(/\w+(?= is not set)/g), Object.keys(missing));
+  });
+
+  test('names each malformed setting without printing its value', async () => {
+    const malformed = {
+      APP_SECRET: 'hunter2',
+      SMTP_URL: 'smtp://botam:hunter2#@127.0.0.1',
+      SMPP_URL: 'smpp://botam:hunter2/@127.0.0.1',
+      PORT: 'hunter2',
+      TRUSTED_PROXIES: '10.0.0.0/8, hunter2',
+    };
+    const { stderr } = await runServer(malformed);
+
+    assert.deepEqual(stderr.match(/(?<=The setting )\w+/g), Object.keys(malformed));
+    assert.doesNotMatch(stderr, /hunter2/);
+  });
+
+  test('exits with 1 and names DATABASE_URL when the database does not exist', async () => {
+    const { exitCode, stderr } = await runServer({ DATABASE_URL: databaseUrl(`${system.database}_missing`) });
+
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /DATABASE_URL/);
+  });
+});
+
+describe('server/index.js with valid settings', () => {
+  let child;
+  let client;
+  before(async () => {
+    child = spawn(process.execPath, ['server/index.js'], { ...buildOptions(), stdio: ['ignore', 'pipe', 'inherit'] });
+    client = createApiClient(await waitForServerUrl(child));
+  });
+  after(() => child.kill('SIGKILL'));
+
+  test('signs in with a code delivered over SMTP', async () => {
+    const email = 'dana@botam.test';
+    await client.must.post('/auth/code', { email });
+    const [code] = /\d{6}/.exec(smtp.messages.at(-1).text);
+
+    assert.equal((await client.must.post('/auth/session', { email, code })).me.profile.email, email);
+  });
+
+  test('signs in with a code delivered over SMPP', async () => {
+    const phone = '+77011234567';
+    await client.must.post('/auth/code', { phone });
+    const [code] = /\d{6}/.exec(smpp.messages.at(-1).short_message.message);
+
+    assert.equal((await client.must.post('/auth/session', { phone, code })).me.profile.phone, phone);
+  });
+
+  test('exits with 0 on SIGTERM', async () => {
+    child.kill('SIGTERM');
+    const [exitCode] = await once(child, 'exit');
+
+    assert.equal(exitCode, 0);
+  });
+});
+
+describe('npm run staff', { concurrency: true }, () => {
+  test('creates an editor who can sign in by email', async () => {
+    await runCommand('npm', ['run', '--no-update-notifier', 'staff', '--', 'Editor@Botam.test', 'Editor']);
+
+    assert.equal((await signIn(system, 'editor@botam.test')).me.profile.role, 'editor');
+  });
+
+  test('revokes a role from an open session when the role is "mother"', async () => {
+    const moderator = await system.person({ role: 'moderator' });
+    await runStaff(moderator.email, 'mother');
+
+    assert.equal((await moderator.must.get('/me')).profile.role, 'mother');
+  });
+
+  test('exits with 1 and prints the usage for an unknown role', async () => {
+    const { exitCode, stderr } = await runStaff('editor@botam.test', 'admin');
+
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /<email> <mother\|moderator\|editor>/);
+  });
+});
