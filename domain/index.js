@@ -20,6 +20,7 @@ export * from './journey/stage.js';
 export * from './journey/weekCard.js';
 export * from './journey/weeks.js';
 export * from './moderation/index.js';
+export * from './notices/index.js';
 export * from './payments/index.js';
 export * from './places/distance.js';
 export * from './places/districts.js';

@@ -1,1 +1,2 @@
+export * from './decisions.js';
 export * from './reports.js';

@@ -9,6 +9,8 @@ create table notices (
   source_id uuid,
   source_type text,
   is_read boolean not null default false,
+  -- Created while users.notify_club was off. It is listed, but never pushed.
+  is_muted boolean not null default false,
   created_at timestamptz not null
 );
 create index on notices (user_id, id);
@@ -19,9 +21,7 @@ create index on notices (source_id) where source_id is not null;
 create table push_tokens (
   token uuid primary key,
   session_hash bytea not null unique references sessions on delete cascade,
-  platform text not null,
-  -- Notices up to this id predate the registration and are not delivered to the install.
-  baseline_notice_id bigint not null
+  platform text not null
 );
 
 create table notice_deliveries (

@@ -16,8 +16,9 @@ export async function createNotice(context, { userId, kind, targetId, sourceId =
 
   // The row lock makes a concurrent account deletion skip the insert instead of violating the foreign key.
   await db.run(sql`
-    insert into notices (user_id, kind, target_id, source_id, source_type, created_at)
-    select id, ${kind}, ${targetId}, ${sourceId}, ${sourceType}, ${now} from users where id = ${userId} for key share`);
+    insert into notices (user_id, kind, target_id, source_id, source_type, is_muted, created_at)
+    select id, ${kind}, ${targetId}, ${sourceId}, ${sourceType}, not notify_club, ${now}
+    from users where id = ${userId} for key share`);
   emitNoticesChanged(context, userId);
 }
 

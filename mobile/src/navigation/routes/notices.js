@@ -1,1 +1,3 @@
-export default [];
+import NoticesScreen from '../../screens/notices/NoticesScreen.js';
+
+export default [{ name: 'Notices', screen: () => NoticesScreen, path: 'notices', tab: 'Club' }];

@@ -1,0 +1,2 @@
+export * from './grouping.js';
+export * from './schemas.js';

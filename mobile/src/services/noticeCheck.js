@@ -1,0 +1,42 @@
+import { applyChanges } from '@botam/domain';
+import { createHttp } from '../api/client.js';
+import { createI18n } from '../i18n/createI18n.js';
+import { openDevice } from '../store/device.js';
+import { readSnapshot } from '../store/records.js';
+import { createStorage } from '../store/storage.js';
+import { areaOf } from './account.js';
+import { deliverNotices } from './noticeDelivery.js';
+import { entryFiles } from './outbox/entryFiles.js';
+
+/** Returns the stored profile with its unsent changes applied, or null when no snapshot is stored. */
+async function readProfile(area) {
+  const snapshot = await readSnapshot(area);
+  if (!snapshot) return null;
+  const changes = (await entryFiles(area).readAll())
+    .filter(({ kind, state }) => kind === 'changes' && state !== 'failed')
+    .flatMap(({ payload }) => payload.changes);
+  return applyChanges(snapshot, changes).profile;
+}
+
+/**
+ * Delivers the stored session's notices without opening the core. It only reads storage and opens no outbox or socket,
+ * so it is safe to run in the same JavaScript runtime as the app.
+ */
+export async function runNoticeCheck(services, platform) {
+  const storage = createStorage(services.storage, services.crashReports.record);
+  const readDevice = async () => (await openDevice(storage, services.newId)).getState();
+  const { installId, session } = await readDevice();
+  if (!session?.token) return;
+
+  await deliverNotices({
+    http: createHttp(services, { getToken: () => session.token, onReach: () => {} }),
+    push: services.push,
+    i18n: createI18n(services.language),
+    installId,
+    platform,
+    async getProfile() {
+      const isSignedIn = (await readDevice()).session?.token === session.token;
+      return isSignedIn ? readProfile(areaOf(storage, session.userId)) : null;
+    },
+  });
+}

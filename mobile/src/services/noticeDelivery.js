@@ -1,0 +1,42 @@
+import { getNoticeLink, groupNotices } from '@botam/domain';
+import { fetchUndeliveredNotices, postDeliveries, putPushToken } from '../api/notices.js';
+
+/** The server answers 404 until `installId` is bound to the current session, which happens once per sign-in. */
+async function fetchWithRegistration(http, installId, platform) {
+  try {
+    return await fetchUndeliveredNotices(http, installId);
+  } catch (error) {
+    if (error.code !== 'not_found') throw error;
+    await putPushToken(http, installId, platform);
+    return fetchUndeliveredNotices(http, installId);
+  }
+}
+
+/** The text depends on the kind alone, because it can appear on a lock screen. */
+const buildNotification = (notice, t) => ({
+  id: `notice:${notice.kind}:${notice.targetId}`,
+  title: t('appName'),
+  body: t(`notices.push.${notice.kind}`),
+  link: getNoticeLink(notice),
+});
+
+/**
+ * Shows the notices that this install has not received, then acknowledges them. If the acknowledgement is lost, the
+ * next run replaces each notification by id instead of duplicating it.
+ *
+ * `getProfile` is called after the fetch. It returns null if the account has signed out in the meantime.
+ */
+export async function deliverNotices({ http, push, i18n, installId, platform, getProfile }) {
+  const notices = await fetchWithRegistration(http, installId, platform);
+  if (notices.length === 0) return;
+  const permission = await push.permission();
+  const profile = await getProfile();
+  if (!profile) return;
+
+  if (profile.notifyClub && permission === 'granted') {
+    const t = i18n.getFixedT(profile.language);
+    for (const group of groupNotices(notices).reverse()) await push.scheduleLocal(buildNotification(group, t));
+  }
+  const ids = notices.map(({ id }) => id);
+  await postDeliveries(http, installId, ids);
+}

@@ -1,0 +1,33 @@
+import { deliverNotices } from './noticeDelivery.js';
+import { NOTICES_KEY } from './outbox/noticeWrites.js';
+import { oneAtATime } from './turns.js';
+
+/**
+ * Delivers and refetches the notices of `account` while the app runs: at once, on each socket connection, and on each
+ * 'notices:changed' event. Returns a function that stops watching.
+ */
+export function watchNotices({ services, device, i18n, reportFault }, account, platform) {
+  const deliverSerially = oneAtATime(() =>
+    deliverNotices({
+      http: account.http,
+      push: services.push,
+      i18n,
+      installId: device.getState().installId,
+      platform,
+      getProfile: () => (account.getToken() ? account.records.getState().profile : null),
+    }),
+  );
+
+  function startDelivery() {
+    if (account.getToken()) deliverSerially().catch(reportFault);
+  }
+
+  function handleChange() {
+    startDelivery();
+    account.cache.refresh(NOTICES_KEY);
+  }
+
+  startDelivery();
+  const subscriptions = ['connect', 'notices:changed'].map((event) => account.realtime.on(event, handleChange));
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
