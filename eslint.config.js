@@ -51,7 +51,7 @@ export default [
   { ignores: ['**/dist/', '**/.expo/', 'mobile/android/', 'mobile/ios/', 'test-results/', 'data/'] },
   js.configs.recommended,
   {
-    files: ['**/*.{js,jsx,cjs}'],
+    files: ['**/*.{js,jsx,cjs,mjs}'],
     plugins: { import: imports },
     languageOptions: { globals: globals['shared-node-browser'], parserOptions: { ecmaFeatures: { jsx: true } } },
     rules: {

@@ -1,14 +1,14 @@
 import { applyChanges, emptySnapshot } from '@botam/domain';
 import { createI18n } from '@botam/mobile/src/i18n/createI18n.js';
-import { stageChanges } from '../../dev/people.js';
 import { storedOnPhone } from '../../dev/phoneState.js';
+import { createStageChanges } from '../../dev/stageChanges.js';
 
 // Chromium logs these itself whenever a request is refused or the signal is cut.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
-async function storageFor({ clock }, { person, guest, language }) {
+async function getInitialStorage({ clock }, { person, guest, language }) {
   if (person) return storedOnPhone(await person.must.get('/me'), person.token);
-  return guest ? storedOnPhone(applyChanges(emptySnapshot({ language }), stageChanges(guest, clock.now()))) : {};
+  return guest ? storedOnPhone(applyChanges(emptySnapshot({ language }), createStageChanges(guest, clock.now()))) : {};
 }
 
 /** Gives `setSignal(on)`. Only the way to the server is cut, since on a phone the app itself needs no network. */
@@ -38,10 +38,12 @@ async function controlSignal(context, page, apiUrl, signal) {
  */
 export async function openPhone({ browser, system, appUrl }, options = {}) {
   const { language = 'ru', path = '', signal = true, position, pushAnswer } = options;
-  const localStorage = Object.entries(await storageFor(system, { ...options, language })).map(([name, value]) => ({
-    name,
-    value,
-  }));
+  const localStorage = Object.entries(await getInitialStorage(system, { ...options, language })).map(
+    ([name, value]) => ({
+      name,
+      value,
+    }),
+  );
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: `${language}-KZ`,

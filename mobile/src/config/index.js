@@ -1,4 +1,12 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
-/** The build's settings, which app.config.js takes from the environment. */
-export const config = { ...Constants.expoConfig?.extra, version: Constants.expoConfig?.version };
+const { apiUrl, supportEmail, mapPlatforms = [] } = Constants.expoConfig?.extra ?? {};
+
+/** Build settings, which app.config.js reads from the environment. */
+export const config = {
+  apiUrl,
+  supportEmail,
+  version: Constants.expoConfig?.version,
+  hasMapKey: mapPlatforms.includes(Platform.OS),
+};
