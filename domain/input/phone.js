@@ -9,5 +9,6 @@ export function normalizePhone(text) {
   return national ? `+7${national}` : null;
 }
 
-/** '+7 701 123 45 67' */
-export const formatPhone = (phone) => phone.replace(/^\+7(\d{3})(\d{3})(\d\d)(\d\d)$/, '+7 $1 $2 $3 $4');
+/** Returns '+7 701 123 45 67', with non-breaking spaces. */
+export const formatPhone = (phone) =>
+  phone.replace(/^\+7(\d{3})(\d{3})(\d\d)(\d\d)$/, '+7\u00a0$1\u00a0$2\u00a0$3\u00a0$4');

@@ -3,13 +3,13 @@ import AppText from './AppText.js';
 import Button from './Button.js';
 import IconBadge from './IconBadge.js';
 
-/** Stands where there is nothing to show, and says what to do next. `action` holds a Button's props. */
-export default function Placeholder({ art: Art, icon, tone, title, text, action }) {
+/** An empty or error state. `action` holds the props of its Button. */
+export default function Placeholder({ art: Art, icon, tone, title, text, action, headingLevel = 2 }) {
   return (
     <View style={styles.placeholder}>
       {Art ? <Art /> : <IconBadge name={icon} tone={tone} size={72} />}
       {title && (
-        <AppText variant="subheading" level={2} centered>
+        <AppText variant="subheading" level={headingLevel} centered>
           {title}
         </AppText>
       )}

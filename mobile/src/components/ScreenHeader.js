@@ -5,18 +5,22 @@ import { GUTTER } from '../constants/theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
+// A longer title wraps at the largest type size on a 320-point screen.
+const MAX_LARGE_TITLE_LENGTH = 16;
+
 export default function ScreenHeader({ title, subtitle, home, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0].key === key);
+  const titleVariant = home && title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
 
   return (
     <View style={[styles.header, !isFirst && styles.withBack]}>
       {!isFirst && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
-      <View style={styles.words}>
+      <View style={styles.titles}>
         {title ? (
-          <AppText variant={home ? 'title' : 'heading'} level={1}>
+          <AppText variant={titleVariant} level={1}>
             {title}
           </AppText>
         ) : null}
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
   },
   withBack: { gap: 0, paddingHorizontal: 4 },
+  titles: { flex: 1 },
 });

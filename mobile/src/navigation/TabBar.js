@@ -13,27 +13,30 @@ export default function TabBar({ state, navigation, insets }) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const unread = useUnreadNotices();
 
-  function open(position) {
-    const { key, name } = state.routes[position];
-    // The tab's stack hears this, and on a second tap goes back to its first screen.
+  function openTab(index) {
+    const { key, name } = state.routes[index];
+    // The stack navigator of an already focused tab pops to its first screen on this event.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (position !== state.index) navigation.navigate(name);
+    if (index !== state.index) navigation.navigate(name);
   }
 
   return (
     <View
       role="tablist"
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
-      style={[styles.bar, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.card, boxShadow: `0 -2px 12px ${colors.shade}`, paddingBottom: insets.bottom },
+      ]}
     >
-      {TABS.map(({ home, label, icon }, position) => (
+      {TABS.map(({ home, label, icon }, index) => (
         <TabButton
           key={home}
           icon={icon}
           label={t(label)}
           count={home === 'Club' ? unread : 0}
-          selected={position === state.index}
-          onPress={() => open(position)}
+          selected={index === state.index}
+          onPress={() => openTab(index)}
         />
       ))}
     </View>

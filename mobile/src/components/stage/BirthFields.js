@@ -28,11 +28,11 @@ export default function BirthFields({ control, kept = 1 }) {
           max={today}
         />
       </Card>
-      {babies.map(({ id }, position) => (
-        <Card key={id} title={babies.length > 1 ? t('stage.babyNumber', { number: position + 1 }) : null}>
+      {babies.map(({ id }, index) => (
+        <Card key={id} title={babies.length > 1 ? t('stage.babyNumber', { number: index + 1 }) : null}>
           <TextField
             control={control}
-            name={`babies.${position}.name`}
+            name={`babies.${index}.name`}
             label={t('stage.babyName')}
             placeholder={t('common.optional')}
             autoCapitalize="words"
@@ -40,18 +40,19 @@ export default function BirthFields({ control, kept = 1 }) {
           />
           <Controller
             control={control}
-            name={`babies.${position}.sex`}
+            name={`babies.${index}.sex`}
             render={({ field: { value, onChange } }) => (
               <ChipGroup
                 label={t('stage.sex')}
+                showLabel
                 options={sexes}
                 value={value}
                 onChange={(sex) => onChange(sex === value ? 'unset' : sex)}
               />
             )}
           />
-          {position >= kept && (
-            <Button kind="plain" tone="rose" label={t('stage.removeBaby')} onPress={() => remove(position)} />
+          {index >= kept && (
+            <Button kind="plain" tone="rose" label={t('stage.removeBaby')} onPress={() => remove(index)} />
           )}
         </Card>
       ))}

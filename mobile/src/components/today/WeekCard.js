@@ -7,7 +7,7 @@ import ActionTick from './ActionTick.js';
 import MissingCard from './MissingCard.js';
 import Passage from './Passage.js';
 
-/** A week's card and its word. `children` go under its action. */
+/** The action comes first, so that it is visible without scrolling. `children` render below it. */
 export default function WeekCard({ week, children }) {
   const { t, language } = useLocale();
   const { card, babyText } = useWeek(week);
@@ -15,11 +15,13 @@ export default function WeekCard({ week, children }) {
 
   return (
     <>
-      <Card>
-        <Passage icon="heart" tone="rose" title={t('today.you')} text={card.mother[language]} />
-        {babyText && <Passage icon="baby-face-outline" title={t('today.yourBaby')} text={babyText[language]} />}
+      <Card style={styles.actions}>
         <ActionTick week={week} />
         {children}
+      </Card>
+      <Card style={styles.passages}>
+        <Passage icon="heart" tone="rose" title={t('today.you')} text={card.mother[language]} />
+        {babyText && <Passage icon="baby-face-outline" title={t('today.yourBaby')} text={babyText[language]} />}
       </Card>
       <Card style={styles.word}>
         <AppText variant="caption" tone="muted" level={2}>
@@ -33,5 +35,7 @@ export default function WeekCard({ week, children }) {
 }
 
 const styles = StyleSheet.create({
+  actions: { padding: 8, gap: 4 },
+  passages: { gap: 16 },
   word: { gap: 4 },
 });

@@ -18,21 +18,22 @@ export default function TooEarlyScreen({ navigation, route }) {
   const permission = usePushPermission();
   const requested = useDevice(({ awaitedDueDate }) => awaitedDueDate === dueDate);
 
-  const remind = () => attempt(() => reminders.askPermission().then(() => device.save({ awaitedDueDate: dueDate })));
-  const browse = () =>
+  const requestReminder = () =>
+    attempt(() => reminders.askPermission().then(() => device.save({ awaitedDueDate: dueDate })));
+  const openApp = () =>
     device.getState().onboarded ? navigation.popToTop() : attempt(() => device.save({ onboarded: true }));
 
   return (
     <Screen
       footer={
         <>
-          {!requested && <Button icon="bell-outline" label={t('tooEarly.remind')} onPress={remind} />}
-          <Button kind={requested ? 'filled' : 'plain'} label={t('tooEarly.browse')} onPress={browse} />
+          {!requested && <Button icon="bell-outline" label={t('tooEarly.remind')} onPress={requestReminder} />}
+          <Button kind={requested ? 'filled' : 'plain'} label={t('tooEarly.browse')} onPress={openApp} />
         </>
       }
     >
       <Card>
-        <Week30Message dueDate={dueDate} />
+        <Week30Message dueDate={dueDate} headingLevel={1} />
         {requested && permission === 'granted' && (
           <Note
             icon="bell-check"
