@@ -1,1 +1,3 @@
-export {};
+export * from './clubs.js';
+export * from './posts.js';
+export * from './search.js';

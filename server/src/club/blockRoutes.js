@@ -1,0 +1,27 @@
+import { Refusal } from '@botam/domain';
+import * as z from 'zod';
+import { perDay } from '../http/rateLimit.js';
+import { idParams } from '../http/validate.js';
+import { BLOCK_KINDS, deleteBlock, insertBlock, listBlocks } from './blockQueries.js';
+
+export const blockRoutes = [
+  {
+    method: 'get',
+    path: '/me/blocks',
+    access: 'account',
+    handle: async ({ db, user }) => ({ items: await listBlocks(db, user.id) }),
+  },
+  {
+    method: 'put',
+    path: '/me/blocks/:kind/:id',
+    access: 'account',
+    params: idParams.extend({ kind: z.enum(BLOCK_KINDS) }),
+    body: z.strictObject({ blocked: z.boolean() }),
+    queued: true,
+    limit: perDay('blocks', 200),
+    handle({ db, user, params, body, now }) {
+      if (params.id === user.id) throw new Refusal('forbidden');
+      return body.blocked ? insertBlock(db, user.id, params, now) : deleteBlock(db, user.id, params);
+    },
+  },
+];

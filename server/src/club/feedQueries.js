@@ -1,0 +1,63 @@
+import { parseQuestionSearch } from '@botam/domain';
+import sql, { join, raw } from 'sql-template-tag';
+import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR } from './paging.js';
+import { QUESTION_COLUMNS } from './questionQueries.js';
+import { countVisibleAnswers, isQuestionVisible } from './visibility.js';
+
+const EXCERPT_LENGTH = 160;
+const RECENT_QUESTION_COUNT = 2000;
+
+function buildConditions(viewerId, { clubId, topic, unanswered, cursor = MAX_CURSOR }) {
+  const conditions = [sql`q.sequence_number < ${cursor}`, isQuestionVisible(viewerId)];
+  if (clubId) conditions.push(sql`q.club_id = ${clubId}`);
+  if (topic) conditions.push(sql`q.topic = ${topic}`);
+  if (unanswered) conditions.push(sql`${countVisibleAnswers(viewerId)} = 0`);
+  return conditions;
+}
+
+// The limit is a literal. With a parameter, PostgreSQL would plan the prepared statement again on every call.
+async function selectPage(db, viewerId, source, conditions) {
+  const rows = await db.all(sql`
+    select ${QUESTION_COLUMNS}, q.sequence_number as cursor, left(q.body, ${EXCERPT_LENGTH}) as excerpt,
+           ${countVisibleAnswers(viewerId)} as "answerCount"
+    from ${source} q
+    where ${join(conditions, ' and ')}
+    order by q.sequence_number desc
+    limit ${raw(LIST_PAGE_SIZE + 1)}`);
+  return buildPage(rows, LIST_PAGE_SIZE);
+}
+
+/**
+ * A frequent word fills the page from the newest questions, and a rare one is cheap in the GIN index. The planner
+ * cannot tell the two apart for a prefix query, so they are tried in that order. `offset 0` forces the index plan.
+ */
+async function searchQuestions(db, viewerId, filters, terms) {
+  const tsquery = terms.map(({ text, isPrefix }) => (isPrefix ? `'${text}':*` : `'${text}'`)).join(' & ');
+  const isMatch = sql`search_words @@ ${tsquery}::tsquery`;
+  const conditions = buildConditions(viewerId, filters);
+
+  const recentQuestions = sql`(
+    select * from questions where sequence_number < ${filters.cursor ?? MAX_CURSOR}
+    order by sequence_number desc limit ${raw(RECENT_QUESTION_COUNT)})`;
+  const recentPage = await selectPage(db, viewerId, recentQuestions, [...conditions, isMatch]);
+  if (recentPage.nextCursor !== null) return recentPage;
+
+  return selectPage(db, viewerId, sql`(select * from questions where ${isMatch} offset 0)`, conditions);
+}
+
+/**
+ * Returns a page of questions, newest first. Without `filters.clubId` the feed holds the questions addressed to
+ * everyone or to one of the viewer's clubs, and a search covers all clubs.
+ */
+export function listQuestions(db, viewerId, filters) {
+  const terms = parseQuestionSearch(filters.search);
+  if (terms.length > 0) return searchQuestions(db, viewerId, filters, terms);
+  if (filters.search) return buildPage([], LIST_PAGE_SIZE);
+
+  const conditions = buildConditions(viewerId, filters);
+  if (!filters.clubId) {
+    const viewerClubIds = sql`array(select club_id from memberships where user_id = ${viewerId})`;
+    conditions.push(sql`(q.club_id is null or q.club_id = any (${viewerClubIds}))`);
+  }
+  return selectPage(db, viewerId, sql`questions`, conditions);
+}

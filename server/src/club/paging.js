@@ -1,0 +1,15 @@
+import * as z from 'zod';
+
+// A cursor is the `sequence_number` of the last row of the previous page, so concurrent writes do not shift pages.
+
+export const MAX_CURSOR = 2 ** 31 - 1;
+export const LIST_PAGE_SIZE = 20;
+export const THREAD_PAGE_SIZE = 100;
+
+export const cursorQuery = z.object({ cursor: z.coerce.number().int().min(0).max(MAX_CURSOR).optional() });
+
+/** Builds `{ items, nextCursor }` from `rows` selected with a limit of `pageSize + 1`. */
+export function buildPage(rows, pageSize) {
+  const items = rows.slice(0, pageSize);
+  return { items, nextCursor: rows.length > pageSize ? items.at(-1).cursor : null };
+}

@@ -1,0 +1,50 @@
+import { extractSearchWords } from '@botam/domain';
+import sql from 'sql-template-tag';
+import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR } from './paging.js';
+import { countVisibleAnswers, isThreadVisible, selectAuthorColumns } from './visibility.js';
+
+export const QUESTION_COLUMNS = sql`
+  q.id, q.title, q.topic, q.club_id as "clubId", q.anonymous, ${selectAuthorColumns(sql`q`)},
+  q.created_at as "createdAt"`;
+
+export const insertQuestion = (db, userId, { id, title, body, topic, clubId, anonymous }, now) =>
+  db.run(sql`
+    insert into questions (id, user_id, anonymous, club_id, topic, title, body, search_words, created_at)
+    values (${id}, ${userId}, ${anonymous}, ${clubId}, ${topic}, ${title}, ${body},
+            array_to_tsvector(${extractSearchWords(`${title} ${body}`)}::text[]), ${now})
+    on conflict (id) do nothing`);
+
+/** Returns the question of a thread that `viewerId` may open, or undefined. */
+export const findThreadQuestion = (db, viewerId, questionId) =>
+  db.one(sql`
+    select ${QUESTION_COLUMNS}, q.body, q.deleted, coalesce(q.user_id = ${viewerId}, false) as "isOwn"
+    from questions q
+    where q.id = ${questionId} and ${isThreadVisible(viewerId)}`);
+
+/** Includes hidden questions, so that the author can see their state and delete them. */
+export async function listOwnQuestions(db, userId, cursor = MAX_CURSOR) {
+  const rows = await db.all(sql`
+    select ${QUESTION_COLUMNS}, q.sequence_number as cursor, q.hidden, ${countVisibleAnswers(userId)} as "answerCount"
+    from questions q
+    where q.user_id = ${userId} and not q.deleted and q.sequence_number < ${cursor}
+    order by q.sequence_number desc
+    limit ${LIST_PAGE_SIZE + 1}`);
+  return buildPage(rows, LIST_PAGE_SIZE);
+}
+
+/** Erases the text of one question of `userId`, or of all of them without `questionId`. Returns `{ id }` rows. */
+export const eraseQuestions = (db, userId, questionId = null) =>
+  db.all(sql`
+    update questions set deleted = true, title = '', body = '', search_words = '', club_id = null
+    where user_id = ${userId} and id = coalesce(${questionId}, id) and not deleted
+    returning id`);
+
+export const updateQuestionHidden = (db, questionId, hidden) =>
+  db.run(sql`update questions set hidden = ${hidden} where id = ${questionId}`);
+
+/** For moderators only: `authorId` is the real author. */
+export const describeQuestions = (db, questionIds) =>
+  db.all(sql`
+    select id, user_id as "authorId", anonymous, hidden, title, body as text, created_at as "createdAt"
+    from questions
+    where id = any (${questionIds}) and not deleted`);

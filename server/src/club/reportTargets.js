@@ -1,0 +1,30 @@
+import { deleteNotices } from '../notices/createNotice.js';
+import { describeAnswers, findVisibleAnswer, updateAnswerHidden } from './answerQueries.js';
+import { describeQuestions, findThreadQuestion, updateQuestionHidden } from './questionQueries.js';
+import { emitThreadChanged } from './threadEvents.js';
+
+export const reportTargets = {
+  question: {
+    async isVisible({ db, user }, id) {
+      const question = await findThreadQuestion(db, user.id, id);
+      return Boolean(question) && !question.deleted;
+    },
+    describe: ({ db }, ids) => describeQuestions(db, ids),
+    async setHidden(context, id, hidden) {
+      await updateQuestionHidden(context.db, id, hidden);
+      if (hidden) await deleteNotices(context, { targetId: id });
+      emitThreadChanged(context, id);
+    },
+  },
+
+  answer: {
+    isVisible: async ({ db, user }, id) => Boolean(await findVisibleAnswer(db, user.id, id)),
+    describe: ({ db }, ids) => describeAnswers(db, ids),
+    async setHidden(context, id, hidden) {
+      const updated = await updateAnswerHidden(context.db, id, hidden);
+      if (!updated) return;
+      if (hidden) await deleteNotices(context, { sourceId: id });
+      emitThreadChanged(context, updated.questionId);
+    },
+  },
+};
