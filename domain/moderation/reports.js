@@ -8,7 +8,10 @@ export const AUTO_HIDE_REPORTER_COUNT = 3;
 export const MAX_REPORTS_PER_DAY = 10;
 export const REPORT_NOTE_MAX = 500;
 
-const CLUB_REASONS = ['at_risk', 'dangerous_advice', 'who_code', 'abuse', 'spam', 'personal_data', 'other'];
+/** Reasons that move a post to the front of the queue, most urgent first. */
+export const URGENT_REASONS = ['at_risk', 'dangerous_advice'];
+
+const CLUB_REASONS = [...URGENT_REASONS, 'who_code', 'abuse', 'spam', 'personal_data', 'other'];
 
 /** The reasons allowed for each target type, in display order. */
 export const REPORT_REASONS = {
@@ -31,3 +34,9 @@ export const reportSchema = z
     message: 'invalid',
   })
   .refine(({ targetType, note }) => targetType === 'room' || note === '', { path: ['note'], message: 'invalid' });
+
+/** Returns `{ reason, count }` for each distinct entry of `reasons`, in the display order of `targetType`. */
+export const countReasons = (targetType, reasons) =>
+  REPORT_REASONS[targetType]
+    .map((reason) => ({ reason, count: reasons.filter((other) => other === reason).length }))
+    .filter(({ count }) => count > 0);

@@ -12,7 +12,7 @@ create table reports (
   -- The target's author and text at report time, since a review can be edited. The text is cleared on resolution.
   author_id uuid references users on delete set null,
   reported_text text,
-  text_hash bytea,
+  text_hash text,
   state text not null default 'open' check (state in ('open', 'actioned', 'dismissed')),
   created_at timestamptz not null,
   resolved_at timestamptz,
@@ -35,7 +35,7 @@ create table moderation_log (
   target_type text,
   target_id uuid,
   -- Identifies the text that the decision applies to.
-  text_hash bytea,
+  text_hash text,
   reason text,
   created_at timestamptz not null
 );

@@ -6,7 +6,7 @@ import { oneAtATime } from './turns.js';
  * Delivers and refetches the notices of `account` while the app runs: at once, on each socket connection, and on each
  * 'notices:changed' event. Returns a function that stops watching.
  */
-export function watchNotices({ services, device, i18n, reportFault }, account, platform) {
+export function watchNotices({ services, device, i18n, queryClient, reportFault }, account, platform) {
   const deliverSerially = oneAtATime(() =>
     deliverNotices({
       http: account.http,
@@ -22,9 +22,11 @@ export function watchNotices({ services, device, i18n, reportFault }, account, p
     if (account.getToken()) deliverSerially().catch(reportFault);
   }
 
-  function handleChange() {
+  async function handleChange() {
     startDelivery();
-    account.cache.refresh(NOTICES_KEY);
+    // Invalidation alone would reuse an initial fetch that is in flight, whose reply may predate the change.
+    await queryClient.cancelQueries({ queryKey: [account.id, ...NOTICES_KEY] });
+    await account.cache.refresh(NOTICES_KEY);
   }
 
   startDelivery();

@@ -15,3 +15,16 @@ export async function isTextApproved(db, { type, id, textHash }) {
         and action in ('restore', 'dismiss'))`);
   return exists;
 }
+
+const selectUser = (idColumn) =>
+  sql`(select json_build_object('displayName', display_name) from users where id = ${idColumn})`;
+
+/** Lists entries newest first. `moderator` and `user` are null for a deleted account. */
+export const listLogEntries = (db, { cursor, limit }) =>
+  db.all(sql`
+    select id, id as cursor, action, target_type as "targetType", target_id as "targetId", reason,
+           created_at as "createdAt",
+           ${selectUser(sql`entry.moderator_id`)} as moderator, ${selectUser(sql`entry.user_id`)} as "user"
+    from moderation_log entry
+    where id < ${cursor}
+    order by id desc limit ${limit}`);

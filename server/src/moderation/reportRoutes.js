@@ -1,6 +1,7 @@
 import { AUTO_HIDE_REPORTER_COUNT, MAX_REPORTS_PER_DAY, Refusal, reportSchema } from '@botam/domain';
 import { perDay } from '../http/rateLimit.js';
 import { orNotFound } from '../http/validate.js';
+import { emitModerationChanged } from './channel.js';
 import { insertLogEntry, isTextApproved } from './logQueries.js';
 import { countOpenReporters, upsertPostReport, upsertRoomReport } from './reportQueries.js';
 import { getTargetHooks, hideTarget, lockTarget } from './targets.js';
@@ -18,11 +19,13 @@ async function reportRoom(context) {
 
 async function reportPost(context) {
   const { db, user, body, now } = context;
-  const target = orNotFound(await lockTarget(context, body.targetType, body.targetId));
+  const target = orNotFound(await lockTarget(context, { type: body.targetType, id: body.targetId }));
   await assertVisible(context);
   if (target.authorId === user.id) throw new Refusal('own_post_report');
 
   await upsertPostReport(db, { target, reporterId: user.id, reason: body.reason, now });
+  emitModerationChanged(context);
+
   if (target.hidden || (await countOpenReporters(db, target)) < AUTO_HIDE_REPORTER_COUNT) return;
   if (await isTextApproved(db, target)) return;
   await hideTarget(context, target);

@@ -1,6 +1,5 @@
 import { REPORT_NOTE_MAX, REPORT_REASONS, reportSchema } from '@botam/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
@@ -11,7 +10,7 @@ import Button from '../Button.js';
 import ErrorText from '../ErrorText.js';
 import Note from '../Note.js';
 import TextField from '../TextField.js';
-import ReasonList from './ReasonList.js';
+import ReasonField from './ReasonField.js';
 
 /** Calls `onQueued({ entryId, report })` once the report is in the outbox. */
 export default function ReportForm({ targetType, targetId, onQueued }) {
@@ -20,7 +19,6 @@ export default function ReportForm({ targetType, targetId, onQueued }) {
   const openLink = useOpenLink();
   const defaults = { targetType, targetId, reason: '', note: '' };
   const { form, dropDraft } = useDraftForm(`report:${targetId}`, reportSchema, defaults);
-  const { field: reasonField, fieldState } = useController({ control: form.control, name: 'reason' });
   const isRoom = targetType === 'room';
 
   // The error is shown inline, because a toast would be covered by the sheet.
@@ -32,28 +30,30 @@ export default function ReportForm({ targetType, targetId, onQueued }) {
     },
   });
 
+  const hints = {
+    at_risk: (
+      <Note
+        icon="phone"
+        tone="rose"
+        text={t('report.emergency')}
+        action={t('report.callEmergency')}
+        onPress={() => openLink('tel:112')}
+      />
+    ),
+    who_code: <Note text={t('report.whoCodeHint')} />,
+  };
+
   return (
     <>
       <AppText variant="caption" tone="muted">
         {t(isRoom ? 'report.roomLead' : 'report.postLead')}
       </AppText>
-      <ReasonList
-        label={t('report.reasonLabel')}
+      <ReasonField
+        control={form.control}
         reasons={REPORT_REASONS[targetType]}
         getTitle={(reason) => t(`report.reasons.${reason}`)}
-        value={reasonField.value}
-        onChange={reasonField.onChange}
+        hints={hints}
       />
-      {reasonField.value === 'at_risk' && (
-        <Note
-          icon="phone"
-          tone="rose"
-          text={t('report.emergency')}
-          action={t('report.callEmergency')}
-          onPress={() => openLink('tel:112')}
-        />
-      )}
-      {reasonField.value === 'who_code' && <Note text={t('report.whoCodeHint')} />}
       {isRoom && (
         <TextField
           control={form.control}
@@ -64,7 +64,6 @@ export default function ReportForm({ targetType, targetId, onQueued }) {
           style={styles.note}
         />
       )}
-      <ErrorText text={fieldState.error && t('report.reasonRequired')} />
       <ErrorText text={error && format.error(error)} />
       <Button label={t('report.submit')} busy={isPending} onPress={form.handleSubmit((report) => mutate(report))} />
     </>

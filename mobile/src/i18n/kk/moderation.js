@@ -67,6 +67,7 @@ export default {
     target: {
       hidden: 'Жасырылған',
       banned: 'Тыйым салынған',
+      author: 'Авторы',
       anonymous: 'Аноним жазылған. Есімін тек модераторлар көреді',
       reasonCount: '{{reason}} · {{number}}',
       stars: 'Бағасы: {{stars}} / 5',

@@ -67,6 +67,7 @@ export default {
     target: {
       hidden: 'Скрыто',
       banned: 'Под запретом',
+      author: 'Автор',
       anonymous: 'Написано анонимно. Имя видят только модераторы',
       reasonCount: '{{reason}} · {{number}}',
       stars: 'Оценка: {{stars}} из 5',

@@ -1,0 +1,59 @@
+import { timeInAlmaty, todayInAlmaty } from '@botam/domain';
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import Icon from '../Icon.js';
+import IconBadge from '../IconBadge.js';
+import { formatUserName } from './formatUserName.js';
+
+const ICONS = {
+  auto_hide: { name: 'flag', tone: 'amber' },
+  hide: { name: 'eye-off', tone: 'rose' },
+  restore: { name: 'eye', tone: 'green' },
+  dismiss: { name: 'check', tone: 'green' },
+  ban: { name: 'account-cancel', tone: 'rose' },
+  unban: { name: 'account-check', tone: 'green' },
+};
+
+/** An entry about a post opens that post, where the decision can be reversed. */
+export default function LogCard({ entry, onOpenTarget }) {
+  const { t, format } = useLocale();
+  const { action, targetType, targetId, reason, user, moderator } = entry;
+  const createdAt = new Date(entry.createdAt);
+
+  const title = t(`moderation.log.actions.${action}`);
+  const subject = [
+    targetType && t(`moderation.types.${targetType}`),
+    formatUserName(user, t),
+    reason && t(`ban.reasons.${reason}`),
+  ];
+  const details = [
+    action === 'auto_hide' ? null : t('moderation.log.moderator', { name: formatUserName(moderator, t) }),
+    `${format.date(todayInAlmaty(createdAt))}, ${timeInAlmaty(createdAt)}`,
+  ];
+  const [subjectText, detailsText] = [subject, details].map((parts) => parts.filter(Boolean).join(' · '));
+  const pressProps = targetId && {
+    label: [title, subjectText, detailsText].join(', '),
+    onPress: () => onOpenTarget(targetType, targetId),
+  };
+
+  return (
+    <Card {...pressProps} style={styles.card}>
+      <IconBadge {...ICONS[action]} />
+      <View style={styles.content}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption">{subjectText}</AppText>
+        <AppText variant="caption" tone="muted">
+          {detailsText}
+        </AppText>
+      </View>
+      {targetId && <Icon name="chevron-right" tone="muted" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1 },
+});

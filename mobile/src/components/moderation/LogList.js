@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { fetchModerationLog } from '../../api/moderation.js';
+import { useModerationPages } from '../../hooks/useModeration.js';
+import LogCard from './LogCard.js';
+import ModerationList from './ModerationList.js';
+
+export default function LogList({ onOpenTarget }) {
+  const { t } = useTranslation();
+  const { query, items, loadMore } = useModerationPages(['log'], fetchModerationLog);
+
+  return (
+    <ModerationList
+      query={query}
+      data={items}
+      renderItem={({ item }) => <LogCard entry={item} onOpenTarget={onOpenTarget} />}
+      onEndReached={loadMore}
+      placeholder={{ icon: 'history', title: t('moderation.log.emptyTitle'), text: t('moderation.log.emptyText') }}
+    />
+  );
+}

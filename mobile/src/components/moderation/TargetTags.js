@@ -1,0 +1,32 @@
+import { URGENT_REASONS } from '@botam/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Tag from '../Tag.js';
+
+/** Returns the props of a Tag for each report reason of `target`, and for its hidden state. */
+export function listTargetTags({ reasons, hidden }, t) {
+  const reasonTags = reasons.map(({ reason, count }) => {
+    const title = t(`report.reasons.${reason}`);
+    const text = count > 1 ? t('moderation.target.reasonCount', { reason: title, number: count }) : title;
+    return URGENT_REASONS.includes(reason) ? { text, icon: 'alert', tone: 'rose' } : { text, tone: 'amber' };
+  });
+  return hidden ? [...reasonTags, { text: t('moderation.target.hidden'), icon: 'eye-off' }] : reasonTags;
+}
+
+export default function TargetTags({ target }) {
+  const { t } = useTranslation();
+  const tags = listTargetTags(target, t);
+  if (tags.length === 0) return null;
+
+  return (
+    <View style={styles.tags}>
+      {tags.map((tag) => (
+        <Tag key={tag.text} {...tag} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});
