@@ -1,0 +1,37 @@
+import { Refusal, roomRejectionSchema } from '@botam/domain';
+import { idParams, orNotFound } from '../http/validate.js';
+import { createNotice, deleteNotices } from '../notices/createNotice.js';
+import { emitRoomChanged } from './events.js';
+import { lockVisibleRoom, updateRoomStatus } from './roomQueries.js';
+
+/** Moves the room from one of `fromStatuses` to `status` and notifies its author. Repeating a decision does nothing. */
+async function decideRoom(context, { fromStatuses, status, rejectionReason }) {
+  const { db, user, params } = context;
+  const room = orNotFound(await lockVisibleRoom(db, params.id, user));
+  if (room.status === status) return;
+  if (!fromStatuses.includes(room.status)) throw new Refusal('room_not_pending');
+
+  await updateRoomStatus(db, params.id, { status, rejectionReason });
+  await deleteNotices(context, { targetId: params.id });
+  await createNotice(context, { userId: room.authorId, kind: `room_${status}`, targetId: params.id });
+  emitRoomChanged(context, params.id);
+}
+
+export const approvalRoutes = [
+  {
+    method: 'post',
+    path: '/console/rooms/:id/approve',
+    access: 'editor',
+    params: idParams,
+    handle: (context) => decideRoom(context, { fromStatuses: ['pending', 'rejected'], status: 'approved' }),
+  },
+  {
+    method: 'post',
+    path: '/console/rooms/:id/reject',
+    access: 'editor',
+    params: idParams,
+    body: roomRejectionSchema,
+    handle: (context) =>
+      decideRoom(context, { fromStatuses: ['pending'], status: 'rejected', rejectionReason: context.body.reason }),
+  },
+];

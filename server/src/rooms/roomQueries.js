@@ -1,0 +1,76 @@
+import sql from 'sql-template-tag';
+
+export const NEAREST_ROOM_LIMIT = 50;
+const DISTRICT_ROOM_LIMIT = 100;
+const OWN_ROOM_LIMIT = 500;
+
+/** The public columns of a room aliased `r`. */
+export const ROOM_COLUMNS = sql`
+  r.id, r.name, r.lat, r.lng, r.district_id as "districtId", r.place_type as "placeType", r.access, r.amenities,
+  r.hours, r.address, r.directions, r.status, r.source, r.rating_avg as "rating", r.review_count as "reviewCount",
+  case when r.last_report_at is not null
+    then json_build_object('value', r.last_report_value, 'at', r.last_report_at) end as "lastReport"`;
+
+/** The condition on a room aliased `r`: pending and rejected rooms are visible only to their author and editors. */
+export function isRoomVisibleTo(user) {
+  const isEditor = user?.role === 'editor' && !user.banned;
+  return sql`(r.status in ('approved', 'closed') or r.created_by = ${user?.id ?? null} or ${isEditor})`;
+}
+
+export const listNearestRooms = (db, { lat, lng }) =>
+  db.all(sql`
+    select ${ROOM_COLUMNS} from rooms r
+    where r.status = 'approved'
+    order by r.earth_point <-> to_earth_point(${lat}, ${lng})
+    limit ${NEAREST_ROOM_LIMIT}`);
+
+/** Ordered as `districtIds`, and within a district by review count. */
+export const listDistrictRooms = (db, districtIds) =>
+  db.all(sql`
+    select ${ROOM_COLUMNS}
+    from unnest(${districtIds}::text[]) with ordinality as district (id, rank)
+    cross join lateral (
+      select * from rooms where status = 'approved' and district_id = district.id
+      order by review_count desc, name
+      limit ${DISTRICT_ROOM_LIMIT}
+    ) r
+    order by district.rank, r.review_count desc, r.name
+    limit ${DISTRICT_ROOM_LIMIT}`);
+
+export const listOwnRooms = (db, userId) =>
+  db.all(sql`
+    select ${ROOM_COLUMNS}, r.rejection_reason as "rejectionReason" from rooms r
+    where r.created_by = ${userId}
+    order by r.created_at desc
+    limit ${OWN_ROOM_LIMIT}`);
+
+export const findVisibleRoom = (db, id, user) =>
+  db.one(sql`
+    select ${ROOM_COLUMNS}, r.rejection_reason as "rejectionReason",
+           coalesce(r.created_by = ${user?.id ?? null}, false) as "isOwn"
+    from rooms r
+    where r.id = ${id} and ${isRoomVisibleTo(user)}`);
+
+/** Locks the row, so the room cannot be closed, merged or deleted until the transaction ends. */
+export const lockVisibleRoom = (db, id, user) =>
+  db.one(sql`
+    select r.status, r.created_by as "authorId" from rooms r
+    where r.id = ${id} and ${isRoomVisibleTo(user)}
+    for no key update`);
+
+/** Returns the row count, which is 0 when `room.id` is taken. */
+export const insertRoom = (db, room, { userId, now }) =>
+  db.run(sql`
+    insert into rooms (id, name, lat, lng, district_id, place_type, access, amenities, hours, address, directions,
+                       created_by, created_at)
+    values (${room.id}, ${room.name}, ${room.lat}, ${room.lng}, ${room.districtId}, ${room.placeType}, ${room.access},
+            ${room.amenities}, ${room.hours}, ${room.address}, ${room.directions}, ${userId}, ${now})
+    on conflict (id) do nothing`);
+
+export const updateRoomStatus = (db, id, { status, rejectionReason = null }) =>
+  db.run(sql`update rooms set status = ${status}, rejection_reason = ${rejectionReason} where id = ${id}`);
+
+export const deleteRoom = (db, id) => db.run(sql`delete from rooms where id = ${id}`);
+
+export const lockUnpublishedRooms = (db, userId) =>
+  db.all(sql`select id from rooms where created_by = ${userId} and status in ('pending', 'rejected') for update`);

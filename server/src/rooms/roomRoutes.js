@@ -1,0 +1,94 @@
+import { districtId, findDuplicateRoom, listCityDistrictIds, newRoomSchema, Refusal } from '@botam/domain';
+import * as z from 'zod';
+import { perDay } from '../http/rateLimit.js';
+import { idParams, orNotFound } from '../http/validate.js';
+import { deleteNotices } from '../notices/createNotice.js';
+import { deletePhotos } from '../photos/photoFiles.js';
+import { listRoomPhotos } from '../photos/queries.js';
+import { findOwnReview } from './reviewQueries.js';
+import {
+  deleteRoom,
+  findVisibleRoom,
+  insertRoom,
+  listDistrictRooms,
+  listNearestRooms,
+  listOwnRooms,
+  lockVisibleRoom,
+} from './roomQueries.js';
+import { findOwnReportTime } from './statusQueries.js';
+
+const createDegreesParam = (max) => z.string().trim().min(1).pipe(z.coerce.number().min(-max).max(max));
+
+const roomListQuery = z.union([
+  z.object({ lat: createDegreesParam(90), lng: createDegreesParam(180) }),
+  z.object({ districtId }),
+]);
+
+export const roomRoutes = [
+  {
+    method: 'get',
+    path: '/rooms',
+    access: 'public',
+    query: roomListQuery,
+    async handle({ db, query, now }) {
+      const items = query.districtId
+        ? await listDistrictRooms(db, listCityDistrictIds(query.districtId))
+        : await listNearestRooms(db, query);
+      return { items, serverTime: now };
+    },
+  },
+  {
+    method: 'get',
+    path: '/rooms/:id',
+    access: 'anyone',
+    params: idParams,
+    async handle({ db, user, params, now }) {
+      const [room, photos, ownReview, ownReportAt] = await Promise.all([
+        findVisibleRoom(db, params.id, user),
+        listRoomPhotos(db, params.id, user),
+        user ? findOwnReview(db, params.id, user.id) : null,
+        user ? findOwnReportTime(db, params.id, user.id) : null,
+      ]);
+      return { room: { ...orNotFound(room), photos, ownReview: ownReview ?? null, ownReportAt }, serverTime: now };
+    },
+  },
+  {
+    method: 'get',
+    path: '/me/rooms',
+    access: 'account',
+    handle: async ({ db, user }) => ({ items: await listOwnRooms(db, user.id) }),
+  },
+  {
+    method: 'post',
+    path: '/rooms',
+    access: 'poster',
+    body: newRoomSchema,
+    queued: true,
+    limit: perDay('rooms', 20),
+    async handle({ db, user, body, now }) {
+      if (!body.confirmedNotDuplicate) {
+        const duplicate = findDuplicateRoom(await listNearestRooms(db, body), body);
+        if (duplicate) throw new Refusal('room_duplicate', { room: { id: duplicate.id, name: duplicate.name } });
+      }
+      const rowCount = await insertRoom(db, body, { userId: user.id, now });
+      if (rowCount === 0) throw new Refusal('invalid', { fields: { id: 'invalid' } });
+    },
+  },
+  {
+    method: 'delete',
+    path: '/rooms/:id',
+    access: 'account',
+    params: idParams,
+    queued: true,
+    async handle(context) {
+      const { db, user, params } = context;
+      const { status, authorId } = orNotFound(await lockVisibleRoom(db, params.id, user));
+      if (authorId !== user.id) throw new Refusal('forbidden');
+      if (status !== 'pending' && status !== 'rejected') throw new Refusal('room_not_pending');
+
+      await deletePhotos(context, { roomId: params.id });
+      await deleteNotices(context, { targetId: params.id });
+      await deleteRoom(db, params.id);
+    },
+  },
+];
