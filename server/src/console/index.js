@@ -1,1 +1,3 @@
-export const editorsConsole = { routes: [] };
+import { mountConsole } from './mountConsole.js';
+
+export const editorsConsole = { routes: [], mount: mountConsole };

@@ -1,0 +1,1 @@
+export const LANGUAGE_NAMES = { kk: 'Қазақша', ru: 'Русский' };

@@ -1,0 +1,115 @@
+import { SESSION_KEY } from '@botam/console/src/auth/session.js';
+import kazakhAdminMessages from '@botam/console/src/i18n/kk/reactAdmin.js';
+import { MESSAGES } from '@botam/console/src/i18n/messages.js';
+import { LANGUAGES } from '@botam/domain';
+import polyglotI18nProvider from 'ra-i18n-polyglot';
+import russianAdminModule from 'ra-language-russian';
+import { test as base, expect } from './fixtures.js';
+import { expectAccessible } from './tour.js';
+
+export { expect };
+
+// Node loads the CommonJS build of ra-language-russian, whose messages are under `default`.
+const ADMIN_MESSAGES = { kk: kazakhAdminMessages, ru: russianAdminModule.default };
+// Chromium logs this for every response with an error status.
+const NETWORK_ERROR = /^Failed to load resource/;
+const ROLES = ['button', 'checkbox', 'combobox', 'dialog', 'heading', 'link', 'option', 'radio', 'searchbox', 'tab'];
+const UNTRANSLATED = new RegExp(
+  `\\b(?:ra|${Object.keys(MESSAGES.ru).join('|')})\\.[a-z]\\w{3,}|%\\{|undefined|NaN|\\[object`,
+);
+
+function createTranslate(language) {
+  return polyglotI18nProvider(() => ({ ...ADMIN_MESSAGES[language], ...MESSAGES[language] }), language).translate;
+}
+
+/** Opens the console at the route `path` in a new browser context, signed in as `person` when one is given. */
+async function openConsole({ browser, system }, { person, path = '', language = 'ru', context: contextOptions } = {}) {
+  const session = person && JSON.stringify({ token: person.token, id: person.id, email: person.email });
+  const localStorage = session ? [{ name: SESSION_KEY, value: session }] : [];
+  const context = await browser.newContext({
+    viewport: { width: 1440, height: 900 },
+    locale: `${language}-KZ`,
+    timezoneId: 'America/Los_Angeles',
+    reducedMotion: 'reduce',
+    storageState: { cookies: [], origins: [{ origin: system.url, localStorage }] },
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_ERROR.test(message.text())) errors.push(message.text());
+  });
+
+  const open = (route) => page.goto(`${system.url}/console/#/${route}`);
+  await open(path);
+
+  const createLocator = (role) => (name) => page.getByRole(role, { name, exact: true });
+  return {
+    page,
+    errors,
+    language,
+    open,
+    t: createTranslate(language),
+    ...Object.fromEntries(ROLES.map((role) => [role, createLocator(role)])),
+    field: createLocator('textbox'),
+    text: (text) => page.getByText(text).filter({ visible: true }),
+  };
+}
+
+/** Adds `openConsole(options)` to the fixtures. A test fails if a console page logs an error or violates the CSP. */
+export const test = base.extend({
+  async openConsole({ browser, system }, provide) {
+    const consoles = [];
+    await provide(async (options) => {
+      const opened = await openConsole({ browser, system }, options);
+      consoles.push(opened);
+      return opened;
+    });
+    await Promise.all(consoles.map(({ page }) => page.context().close()));
+    expect(
+      consoles.flatMap(({ errors }) => errors),
+      'browser errors',
+    ).toEqual([]);
+  },
+});
+
+/** Waits for finite animations, because axe measures contrast on the current frame. */
+const waitForTransitions = (page) =>
+  page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(({ playState, effect }) => playState !== 'running' || effect.getTiming().iterations === Infinity),
+  );
+
+async function checkPage({ page }, name) {
+  await waitForTransitions(page);
+  await expectAccessible(page, name);
+  expect.soft(await page.locator('body').ariaSnapshot(), `texts of ${name}`).not.toMatch(UNTRANSLATED);
+}
+
+async function capturePage({ page, language }, name) {
+  await waitForTransitions(page);
+  await page.screenshot({ path: `screenshots/${name}.${language}.png`, caret: 'initial' });
+}
+
+/**
+ * The console's counterpart of `tour`. It runs `visitPages` in Russian with the light theme and in Kazakh with the dark
+ * one. `openConsole` signs in as `editor` unless it is given `person: null`.
+ */
+export function tourConsole(title, visitPages) {
+  for (const language of LANGUAGES) {
+    test(`${title} (${language})`, async ({ system, openConsole: open }, { project }) => {
+      const editor = await system.person({ role: 'editor', email: 'asel@botam.test' });
+      const context = { colorScheme: language === 'kk' ? 'dark' : 'light' };
+      await visitPages({
+        language,
+        system,
+        editor,
+        openConsole: (options) => open({ person: editor, language, context, ...options }),
+        stopAt: project.name === 'screenshots' ? capturePage : checkPage,
+      });
+    });
+  }
+}
