@@ -1,1 +1,43 @@
-export const GUIDE_COLLECTIONS = {};
+import * as z from 'zod';
+import { bilingualText, requiredText, timestamp, uuid } from '../input/fields.js';
+
+export const CHECKLIST_TITLE_MAX = 80;
+export const CHECKLIST_ITEM_MAX = 200;
+
+/**
+ * The fields that a checklist and its items share:
+ *
+ * - `text`: the title of a checklist or the label of an item;
+ * - `translations`: the template's text in both languages, or null for text that the user typed;
+ * - `deletedBy`: the install id of the phone that soft-deleted the record, or null. See deletion.js.
+ */
+const createEntrySchema = (maxLength) =>
+  z.strictObject({
+    text: requiredText(maxLength),
+    translations: bilingualText(maxLength).nullable(),
+    deletedBy: uuid.nullable(),
+  });
+
+export const GUIDE_COLLECTIONS = {
+  checklists: {
+    id: uuid,
+    fields: createEntrySchema(CHECKLIST_TITLE_MAX).extend({ templateId: uuid.nullable(), createdAt: timestamp }),
+    max: 100,
+  },
+  checklistItems: {
+    id: uuid,
+    fields: createEntrySchema(CHECKLIST_ITEM_MAX).extend({
+      checklistId: uuid,
+      done: z.boolean(),
+      sortIndex: z.int32().min(0),
+    }),
+    parent: { collection: 'checklists', field: 'checklistId' },
+    max: 2000,
+  },
+  // The record id is the id of the name in the library.
+  favouriteNames: {
+    id: uuid,
+    fields: z.strictObject({ createdAt: timestamp }),
+    max: 1000,
+  },
+};

@@ -1,1 +1,10 @@
-export {};
+export * from './articles.js';
+export * from './checklists.js';
+export * from './collation.js';
+export * from './collections.js';
+export * from './deletion.js';
+export * from './names.js';
+export * from './recipes.js';
+export * from './suggestions.js';
+export * from './visibility.js';
+export * from './whenToCall.js';
