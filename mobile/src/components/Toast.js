@@ -9,7 +9,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 
-const UNDO_MS = 8000;
+export const UNDO_MS = 8000;
 const readingMs = (text) => 2000 + text.length * 60;
 // Clear of the tab bar and of a screen's main button.
 const LIFT = 84;
