@@ -26,7 +26,7 @@ create index on reports (author_id);
 create index on reports (resolved_by);
 
 create table moderation_log (
-  id bigint generated always as identity primary key,
+  id integer generated always as identity primary key,
   action text not null check (action in ('auto_hide', 'hide', 'restore', 'dismiss', 'ban', 'unban')),
   -- Null for 'auto_hide', and after the moderator's account is deleted.
   moderator_id uuid references users on delete set null,

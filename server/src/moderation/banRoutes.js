@@ -3,7 +3,7 @@ import { idParams, orNotFound } from '../http/validate.js';
 import { userChannel } from '../realtime/createRealtime.js';
 import { emitModerationChanged } from './channel.js';
 import { insertLogEntry } from './logQueries.js';
-import { pageQuery, readPage } from './paging.js';
+import { cursorQuery, readPage } from './paging.js';
 import { findUsers, listBans, updateBan } from './userQueries.js';
 
 /** Bans the user `params.id` for `reason`, or lifts the ban when `reason` is null. Repeating a call has no effect. */
@@ -24,7 +24,7 @@ export const banRoutes = [
     method: 'get',
     path: '/moderation/bans',
     access: 'moderator',
-    query: pageQuery,
+    query: cursorQuery,
     handle: (context) => readPage(context, listBans),
   },
   {

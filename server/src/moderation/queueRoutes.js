@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { idParams, orNotFound } from '../http/validate.js';
 import { emitModerationChanged } from './channel.js';
 import { insertLogEntry, listLogEntries } from './logQueries.js';
-import { pageQuery, readPage } from './paging.js';
+import { cursorQuery, readPage } from './paging.js';
 import { findQueueItem, readQueue } from './queue.js';
 import { findSummary, resolveReports } from './reportQueries.js';
 import { getTargetHooks, hideTarget, lockTarget, restoreTarget } from './targets.js';
@@ -54,7 +54,7 @@ export const queueRoutes = [
     method: 'get',
     path: '/moderation/log',
     access: 'moderator',
-    query: pageQuery,
+    query: cursorQuery,
     handle: (context) => readPage(context, listLogEntries),
   },
 ];

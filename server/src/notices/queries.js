@@ -1,14 +1,32 @@
 import { MAX_LISTED_NOTICES } from '@botam/domain';
 import sql from 'sql-template-tag';
+import { isAnswerVisible, isThreadVisible } from '../club/visibility.js';
 
-// pg returns bigint as a string; float8 makes the id a JSON number.
-const NOTICE_COLUMNS = sql`
-  n.id::float8, n.kind, n.target_id as "targetId", n.source_type as "sourceType", n.is_read as "isRead",
-  n.created_at as "createdAt"`;
+/**
+ * Selects the newest notices of `userId` that satisfy `condition`. Visibility and titles are resolved at read time, so
+ * a later block also hides the notice. The id is cast because pg returns bigint as a string.
+ */
+const selectNotices = (userId, condition) => sql`
+  select n.id::float8, n.kind, n.target_id as "targetId", n.source_type as "sourceType", n.is_read as "isRead",
+         n.created_at as "createdAt",
+         coalesce(q.title, (select name from rooms where id = n.target_id)) as "targetTitle"
+  from notices n
+  left join questions q on q.id = n.target_id and ${isThreadVisible(userId)}
+  left join answers a on a.id = n.source_id and a.question_id = q.id and ${isAnswerVisible(userId)}
+  where n.user_id = ${userId} and (n.kind not in ('answer', 'reply') or a.id is not null) and ${condition}
+  order by n.id desc limit ${MAX_LISTED_NOTICES}`;
 
-export const listNotices = (db, userId) =>
-  db.all(sql`
-    select ${NOTICE_COLUMNS} from notices n where n.user_id = ${userId} order by n.id desc limit ${MAX_LISTED_NOTICES}`);
+export const listNotices = (db, userId) => db.all(selectNotices(userId, sql`true`));
+
+export const listUndeliveredNotices = (db, { token, userId }) =>
+  db.all(
+    selectNotices(
+      userId,
+      sql`not n.is_read and not n.is_muted
+        and (select notify_club from users where id = ${userId})
+        and not exists (select from notice_deliveries d where d.token = ${token} and d.notice_id = n.id)`,
+    ),
+  );
 
 export const markNoticesRead = (db, userId, ids) =>
   db.run(sql`update notices set is_read = true where user_id = ${userId} and id = any(${ids}) and not is_read`);
@@ -28,14 +46,6 @@ export async function upsertPushToken(db, { token, sessionHash, platform }) {
 
 export const findPushToken = (db, { token, sessionHash }) =>
   db.one(sql`select token from push_tokens where token = ${token} and session_hash = ${sessionHash}`);
-
-export const listUndeliveredNotices = (db, { token, userId }) =>
-  db.all(sql`
-    select ${NOTICE_COLUMNS}
-    from notices n join users u on u.id = n.user_id
-    where n.user_id = ${userId} and u.notify_club and not n.is_muted and not n.is_read
-      and not exists (select from notice_deliveries d where d.token = ${token} and d.notice_id = n.id)
-    order by n.id desc limit ${MAX_LISTED_NOTICES}`);
 
 export const insertDeliveries = (db, { token, userId, ids }) =>
   db.run(sql`

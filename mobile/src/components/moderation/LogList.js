@@ -12,6 +12,7 @@ export default function LogList({ onOpenTarget }) {
     <ModerationList
       query={query}
       data={items}
+      keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <LogCard entry={item} onOpenTarget={onOpenTarget} />}
       onEndReached={loadMore}
       placeholder={{ icon: 'history', title: t('moderation.log.emptyTitle'), text: t('moderation.log.emptyText') }}
