@@ -1,6 +1,7 @@
 import { CLUB_ERRORS } from './club/errors.js';
 import { CONTENT_ERRORS } from './content/errors.js';
 import { MODERATION_ERRORS } from './moderation/errors.js';
+import { ROOM_ADMIN_ERRORS } from './roomImport/errors.js';
 import { ROOM_ERRORS } from './rooms/errors.js';
 
 /** Every code that the API refuses with, and its HTTP status. */
@@ -22,6 +23,7 @@ export const ERROR_STATUS = {
   unavailable: 503,
   ...CONTENT_ERRORS,
   ...ROOM_ERRORS,
+  ...ROOM_ADMIN_ERRORS,
   ...CLUB_ERRORS,
   ...MODERATION_ERRORS,
 };

@@ -1,0 +1,1 @@
+export const ROOM_ADMIN_ERRORS = { room_edit_conflict: 409 };
