@@ -6,6 +6,7 @@ import { health } from './health/index.js';
 import { moderation } from './moderation/index.js';
 import { notices } from './notices/index.js';
 import { profile } from './profile/index.js';
+import { roomAdmin } from './roomAdmin/index.js';
 import { rooms } from './rooms/index.js';
 
 /**
@@ -27,4 +28,4 @@ import { rooms } from './rooms/index.js';
  *   - `readImage(context, id)`, for 'photo' only: the JPEG as a Buffer even when hidden, or undefined.
  *   Deleting a target needs no call: reports on a post that `describe` omits leave the queue and are deleted hourly.
  */
-export const FEATURES = [health, auth, profile, content, rooms, club, moderation, notices, editorsConsole];
+export const FEATURES = [health, auth, profile, content, rooms, club, moderation, notices, editorsConsole, roomAdmin];

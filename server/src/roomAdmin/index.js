@@ -1,0 +1,5 @@
+import { importRoutes } from './importRoutes.js';
+import { problemRoutes } from './problemRoutes.js';
+import { roomRoutes } from './roomRoutes.js';
+
+export const roomAdmin = { routes: [...roomRoutes, ...problemRoutes, ...importRoutes] };

@@ -1,0 +1,16 @@
+import sql from 'sql-template-tag';
+import * as z from 'zod';
+
+export const pageQuery = z.object({
+  page: z.coerce.number().int().min(1).max(100_000).default(1),
+  perPage: z.coerce.number().int().min(1).max(100).default(25),
+});
+
+/** Returns `{ items, total }`. `columns`, `source` (the `from` and `where` clauses) and `order` are SQL fragments. */
+export async function listPage(db, { columns, source, order }, { page, perPage }) {
+  const [items, { total }] = await Promise.all([
+    db.all(sql`select ${columns} ${source} order by ${order} limit ${perPage} offset ${(page - 1) * perPage}`),
+    db.one(sql`select count(*)::int as total ${source}`),
+  ]);
+  return { items, total };
+}

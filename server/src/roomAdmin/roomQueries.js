@@ -1,0 +1,47 @@
+import { foldForSearch } from '@botam/domain';
+import sql, { join } from 'sql-template-tag';
+import { ROOM_COLUMNS } from '../rooms/roomQueries.js';
+import { listPage } from './pagination.js';
+
+const NEIGHBOUR_LIMIT = 5;
+const NEIGHBOUR_RADIUS_METRES = 1000;
+
+// `created_by` is left out: an editor never learns who added a room.
+const EDITOR_ROOM_COLUMNS = sql`
+  ${ROOM_COLUMNS}, r.rejection_reason as "rejectionReason", r.created_at as "createdAt", r.version`;
+
+const toContainsPattern = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** `search` matches rooms whose name or address contains each of its words. Pending rooms are listed oldest first. */
+export function listRooms(db, { status, districtId, search, ...pagination }) {
+  const conditions = [sql`true`];
+  if (status) conditions.push(sql`r.status = ${status}`);
+  if (districtId) conditions.push(sql`r.district_id = ${districtId}`);
+  if (search) conditions.push(sql`r.search_text like all (${foldForSearch(search).split(' ').map(toContainsPattern)})`);
+
+  const source = sql`from rooms r where ${join(conditions, ' and ')}`;
+  const order = status === 'pending' ? sql`r.created_at, r.id` : sql`r.created_at desc, r.id`;
+  return listPage(db, { columns: EDITOR_ROOM_COLUMNS, source, order }, pagination);
+}
+
+export const findRoom = (db, id) => db.one(sql`select ${EDITOR_ROOM_COLUMNS} from rooms r where r.id = ${id}`);
+
+/** Returns the nearest rooms that `room` could be a duplicate of. */
+export async function listNeighbours(db, { id, lat, lng }) {
+  const rooms = await db.all(sql`
+    select ${EDITOR_ROOM_COLUMNS}, r.earth_point <-> to_earth_point(${lat}, ${lng}) as "distanceMetres"
+    from rooms r
+    where r.id <> ${id} and r.status <> 'rejected'
+    order by "distanceMetres"
+    limit ${NEIGHBOUR_LIMIT}`);
+  return rooms.filter(({ distanceMetres }) => distanceMetres <= NEIGHBOUR_RADIUS_METRES);
+}
+
+/** Returns the row count, which is 0 when the stored version is not `room.version`. */
+export const updateRoom = (db, id, room) =>
+  db.run(sql`
+    update rooms
+    set name = ${room.name}, lat = ${room.position.lat}, lng = ${room.position.lng}, district_id = ${room.districtId},
+        place_type = ${room.placeType}, access = ${room.access}, amenities = ${room.amenities}, hours = ${room.hours},
+        address = ${room.address}, directions = ${room.directions}, version = version + 1
+    where id = ${id} and version = ${room.version}`);
