@@ -1,0 +1,46 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addNoticeRoutes, getShownNotifications } from './support/noticeRoutes.js';
+import { renderApp } from './support/renderApp.js';
+import { createTestDevice } from './support/testDevice.js';
+
+async function openNotices() {
+  const device = createTestDevice({ user: {} });
+  await device.services.push.register();
+  const addNotice = addNoticeRoutes(device);
+  const { t } = await renderApp(device, { path: 'notices' });
+  await screen.findByText(t('notices.emptyTitle'));
+  return { device, addNotice, t };
+}
+
+test('counts two answers on the Club tab and shows them as one notification', async () => {
+  const { device, addNotice } = await openNotices();
+
+  addNotice();
+  addNotice();
+
+  expect(await screen.findByLabelText('Клуб, новых: 2')).toBeOnTheScreen();
+  await waitFor(() => expect(getShownNotifications(device)).toHaveLength(1));
+});
+
+test('delivers a notice that was created while the socket was disconnected', async () => {
+  const { device, addNotice } = await openNotices();
+  device.setOnline(false);
+  addNotice();
+
+  device.setOnline(true);
+
+  await waitFor(() => expect(getShownNotifications(device)).toHaveLength(1));
+});
+
+test('clears the count offline and sends the read marks after reconnecting', async () => {
+  const { device, addNotice, t } = await openNotices();
+  addNotice();
+  const markAllButton = await screen.findByLabelText(t('notices.markAllRead'));
+  device.setOnline(false);
+
+  fireEvent.press(markAllButton);
+  await waitFor(() => expect(screen.queryByLabelText('Клуб, новых: 1')).not.toBeOnTheScreen());
+  device.setOnline(true);
+
+  await waitFor(() => expect(device.server.getRequests('POST /notices/read')).toMatchObject([{ body: { ids: [1] } }]));
+});
