@@ -1,4 +1,5 @@
 import { putRecord } from '../account/changes.js';
+import { stageOf } from '../journey/stage.js';
 import { findRelatedStage } from './relatedStage.js';
 
 export const saveCalculation = (id, { inputs, result }, now) =>
@@ -10,8 +11,8 @@ export const saveCalculation = (id, { inputs, result }, now) =>
   });
 
 /** Lists the saved calculations, newest first. Those of an ended pregnancy stay hidden during a later one too. */
-export function listVisibleCalculations(records, stage, today) {
-  if (stage.kind === 'ended') return [];
+export function listVisibleCalculations(records, today) {
+  if (stageOf(records, today).kind === 'ended') return [];
   return Object.values(records.calculations)
     .filter(({ inputs }) => findRelatedStage(records, inputs, today).kind !== 'ended')
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));

@@ -1,6 +1,6 @@
 import { listChildPayments } from './childPayments.js';
 import { compareRuleVersions, findRuleSet, getYear } from './latestRuleSet.js';
-import { getLeaveStart, LEAVE_PAYMENT_KINDS, listLeavePayments } from './leavePayments.js';
+import { findLeaveStart, LEAVE_PAYMENT_KINDS, listLeavePayments } from './leavePayments.js';
 import { summarizePayments } from './schedule.js';
 
 export const PAYMENT_KINDS = [...LEAVE_PAYMENT_KINDS, 'birth_grant', 'childcare', 'large_family'];
@@ -39,8 +39,7 @@ export function estimatePayments(inputs, ruleSets) {
   const childPayments = listChildPayments(completeInputs, birthRuleSet, ruleSets);
   if (completeInputs.monthsOfLast12 === 0) return buildEstimate(childPayments, null);
 
-  const leaveStart = getLeaveStart(completeInputs, birthRuleSet);
-  const leaveRuleSet = findRuleSet(ruleSets, getYear(leaveStart));
+  const { date: leaveStart, ruleSet: leaveRuleSet } = findLeaveStart(completeInputs, birthRuleSet, ruleSets);
   if (!leaveRuleSet) return buildEstimate(childPayments, getYear(leaveStart));
 
   return buildEstimate([...listLeavePayments(completeInputs, leaveRuleSet, leaveStart), ...childPayments], null);

@@ -2,7 +2,7 @@ import { addDays } from '../time/calendar.js';
 import { getApplicationPeriod } from './application.js';
 import { createStep, roundUpProduct } from './arithmetic.js';
 import { calculateAverageBase } from './base.js';
-import { getYear } from './latestRuleSet.js';
+import { findRuleSet, getYear } from './latestRuleSet.js';
 import { getTransferWindow } from './schedule.js';
 
 export const LEAVE_PAYMENT_KINDS = ['maternity', 'maternity_top_up'];
@@ -13,9 +13,18 @@ function getLeaveDays({ nuclearZone }, { maternity }) {
 }
 
 /** Returns the first day of leave, counted back from the due date and never later than `inputs.date`. */
-export function getLeaveStart(inputs, ruleSet) {
+function getLeaveStart(inputs, ruleSet) {
   const plannedStart = addDays(inputs.dueDate ?? inputs.date, -getLeaveDays(inputs, ruleSet).before);
   return plannedStart < inputs.date ? plannedStart : inputs.date;
+}
+
+/**
+ * Returns the first day of leave as `date`, and the `ruleSet` of its year (undefined if there is none). The length of
+ * leave is itself a rule, so `birthRuleSet` locates the year and that year's set gives the final date.
+ */
+export function findLeaveStart(inputs, birthRuleSet, ruleSets) {
+  const ruleSet = findRuleSet(ruleSets, getYear(getLeaveStart(inputs, birthRuleSet)));
+  return { date: getLeaveStart(inputs, ruleSet ?? birthRuleSet), ruleSet };
 }
 
 function calculateLeavePay(inputs, ruleSet, days) {

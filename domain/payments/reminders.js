@@ -1,7 +1,7 @@
 import { addDays } from '../time/calendar.js';
 import { getApplicationPeriod } from './application.js';
 import { findRuleSet, getYear } from './latestRuleSet.js';
-import { getLeaveStart, LEAVE_PAYMENT_KINDS } from './leavePayments.js';
+import { findLeaveStart, LEAVE_PAYMENT_KINDS } from './leavePayments.js';
 import { findRelatedStage } from './relatedStage.js';
 
 const DAYS_AFTER_OPENING = 7;
@@ -19,8 +19,9 @@ function getCurrentDates(request, stage, today) {
 function findApplicationPeriod(kind, inputs, ruleSets) {
   const birthRuleSet = findRuleSet(ruleSets, getYear(inputs.date));
   if (!birthRuleSet) return null;
-  const decidingDate = LEAVE_PAYMENT_KINDS.includes(kind) ? getLeaveStart(inputs, birthRuleSet) : inputs.date;
-  const ruleSet = findRuleSet(ruleSets, getYear(decidingDate));
+  const { date: decidingDate, ruleSet } = LEAVE_PAYMENT_KINDS.includes(kind)
+    ? findLeaveStart(inputs, birthRuleSet, ruleSets)
+    : { date: inputs.date, ruleSet: birthRuleSet };
   return ruleSet ? getApplicationPeriod(kind, { birthDate: inputs.date, decidingDate }, ruleSet) : null;
 }
 

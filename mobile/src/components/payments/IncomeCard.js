@@ -1,0 +1,59 @@
+import { EMPLOYMENT_TYPES, parseTypedAmount, TAX_REGIMES } from '@botam/domain';
+import { useWatch } from 'react-hook-form';
+import { useLocale } from '../../hooks/useLocale.js';
+import Card from '../Card.js';
+import Note from '../Note.js';
+import TextField from '../TextField.js';
+import ChoiceField from './ChoiceField.js';
+
+export default function IncomeCard({ form: { control, getValues, setValue } }) {
+  const { t, format } = useLocale();
+  const [employment, taxRegime] = useWatch({ control, name: ['employment', 'taxRegime'] });
+  const isSelfEmployed = employment === 'self_employed';
+
+  // Digit grouping makes a missing or extra zero visible.
+  function formatIncome() {
+    const income = parseTypedAmount(getValues('monthlyIncome'));
+    if (income !== null) setValue('monthlyIncome', format.number(income));
+  }
+
+  return (
+    <Card title={t('payments.form.incomeTitle')}>
+      <ChoiceField
+        control={control}
+        name="employment"
+        label={t('payments.form.employment')}
+        options={EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`payments.employments.${value}`) }))}
+      />
+      {isSelfEmployed && (
+        <ChoiceField
+          control={control}
+          name="taxRegime"
+          label={t('payments.form.taxRegime')}
+          options={TAX_REGIMES.map((value) => ({ value, label: t(`payments.taxRegimes.${value}`) }))}
+        />
+      )}
+      {employment === 'not_working' ? (
+        <Note text={t('payments.notes.notWorking')} />
+      ) : (
+        <>
+          <TextField
+            control={control}
+            name="monthlyIncome"
+            label={t('payments.form.monthlyIncome')}
+            hint={t(`payments.form.incomeHints.${isSelfEmployed ? taxRegime : employment}`)}
+            inputMode="decimal"
+            onLeave={formatIncome}
+          />
+          <TextField
+            control={control}
+            name="contributionMonths"
+            label={t('payments.form.contributionMonths')}
+            hint={t('payments.form.contributionMonthsHint')}
+            inputMode="numeric"
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { isSameCalculation, saveCalculation } from '@botam/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/CoreContext.js';
+import { useFeedback } from '../../context/FeedbackContext.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useChange } from '../../hooks/useRecords.js';
+import { useSavedCalculations } from '../../hooks/useSavedCalculations.js';
+import Button from '../Button.js';
+
+/** Saves `calculation`. When an equal one is already saved, it opens the saved list instead. */
+export default function SaveCalculationButton({ calculation }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { clock, newId } = useServices();
+  const { toast } = useFeedback();
+  const { isGuest } = useAccount();
+  const change = useChange();
+  const isSaved = useSavedCalculations().some((saved) => isSameCalculation(saved, calculation));
+
+  async function handleSave() {
+    if (await change(saveCalculation(newId(), calculation, clock.now()))) toast(t('payments.saved.done'));
+  }
+
+  if (isSaved) {
+    return (
+      <Button
+        kind="tonal"
+        icon="check"
+        label={t('payments.saved.open')}
+        onPress={() => navigate('SavedCalculations')}
+      />
+    );
+  }
+  return <Button label={t(isGuest ? 'payments.saveOnPhone' : 'payments.saveToProfile')} onPress={handleSave} />;
+}
