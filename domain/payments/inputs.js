@@ -62,6 +62,7 @@ function checkMonthsOfLast12({ contributionMonths, monthsOfLast12 }, context) {
 export function buildCalculatorSchema(today, stage) {
   const commonFields = paymentInputsSchema
     .pick({ taxRegime: true, birthType: true, babies: true, childOrder: true, nuclearZone: true })
+    .strip()
     .extend({ date: typedDate.refine((date) => daysBetween(today, date) <= TERM_DAYS, 'due_too_far') });
 
   return z
