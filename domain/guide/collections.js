@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { bilingualText, requiredText, timestamp, uuid } from '../input/fields.js';
 
-export const CHECKLIST_TITLE_MAX = 80;
-export const CHECKLIST_ITEM_MAX = 200;
+/** An entry is a checklist or a checklist item. */
+export const ENTRY_MAX_LENGTHS = { checklists: 80, checklistItems: 200 };
 
 /**
  * The fields that a checklist and its items share:
@@ -21,12 +21,15 @@ const createEntrySchema = (maxLength) =>
 export const GUIDE_COLLECTIONS = {
   checklists: {
     id: uuid,
-    fields: createEntrySchema(CHECKLIST_TITLE_MAX).extend({ templateId: uuid.nullable(), createdAt: timestamp }),
+    fields: createEntrySchema(ENTRY_MAX_LENGTHS.checklists).extend({
+      templateId: uuid.nullable(),
+      createdAt: timestamp,
+    }),
     max: 100,
   },
   checklistItems: {
     id: uuid,
-    fields: createEntrySchema(CHECKLIST_ITEM_MAX).extend({
+    fields: createEntrySchema(ENTRY_MAX_LENGTHS.checklistItems).extend({
       checklistId: uuid,
       done: z.boolean(),
       sortIndex: z.int32().min(0),
@@ -40,4 +43,9 @@ export const GUIDE_COLLECTIONS = {
     fields: z.strictObject({ createdAt: timestamp }),
     max: 1000,
   },
+};
+
+export const ENTRY_FORM_SCHEMAS = {
+  checklists: GUIDE_COLLECTIONS.checklists.fields.pick({ text: true }),
+  checklistItems: GUIDE_COLLECTIONS.checklistItems.fields.pick({ text: true }),
 };

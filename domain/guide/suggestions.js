@@ -8,14 +8,25 @@ const SUGGESTED_SECTIONS = ['tradition', 'name_guide', 'first_foods', 'news'];
 
 const getRangeLength = ({ from, to }) => weekOrder(to) - weekOrder(from);
 
-/** Returns the `items` whose week range contains `weekKey`, narrowest range first. */
-function listTimelyItems(items, weekKey) {
-  return items.filter((item) => isWeekWithin(weekKey, item)).sort((a, b) => getRangeLength(a) - getRangeLength(b));
+/** Whether the week range of `item` contains the current week of `stage`. */
+export const isTimely = (item, stage) => isFollowingWeeks(stage) && isWeekWithin(stage.weekKey, item);
+
+/** Returns the templates that the user has not copied: the timely ones first, then the rest by starting week. */
+export function listAvailableTemplates(templates, checklists, stage) {
+  const available = templates
+    .filter((template) => !findTemplateCopy(checklists, template))
+    .sort((a, b) => weekOrder(a.from) - weekOrder(b.from));
+  return [...listTimelyItems(available, stage), ...available.filter((template) => !isTimely(template, stage))];
+}
+
+/** A narrower week range is more specific to the current week, so it sorts first. */
+function listTimelyItems(items, stage) {
+  return items.filter((item) => isTimely(item, stage)).sort((a, b) => getRangeLength(a) - getRangeLength(b));
 }
 
 /** The user's copy replaces its template, and is left out once every item is done. */
 function suggestChecklists(templates, checklists, stage) {
-  return listTimelyItems(templates, stage.weekKey).flatMap((template) => {
+  return listTimelyItems(templates, stage).flatMap((template) => {
     const copy = findTemplateCopy(checklists, template);
     if (!copy) return [{ type: 'template', item: template }];
     return copy.doneCount < copy.items.length ? [{ type: 'checklist', item: copy }] : [];
@@ -23,7 +34,7 @@ function suggestChecklists(templates, checklists, stage) {
 }
 
 function suggestArticles(articles, stage) {
-  return listTimelyItems(articles, stage.weekKey)
+  return listTimelyItems(articles, stage)
     .filter(({ section }) => SUGGESTED_SECTIONS.includes(section))
     .map((item) => ({ type: 'article', item }));
 }
