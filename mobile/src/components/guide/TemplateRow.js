@@ -1,0 +1,15 @@
+import { isTimely } from '@botam/domain';
+import { useTranslation } from 'react-i18next';
+import { useGuideLink } from '../../hooks/useGuideLink.js';
+import { useStage } from '../../hooks/useStage.js';
+import Row from '../Row.js';
+
+export default function TemplateRow({ template }) {
+  const { t } = useTranslation();
+  const stage = useStage();
+  const link = useGuideLink({ type: 'template', item: template });
+  const itemCount = t('checklists.itemCount', { count: template.items.length });
+
+  if (isTimely(template, stage)) return <Row {...link} tone="rose" subtitle={`${t('guide.timely')} · ${itemCount}`} />;
+  return <Row {...link} subtitle={itemCount} />;
+}
