@@ -82,6 +82,8 @@ export async function openAccount(id, defaults, { services, storage, device, que
     async erase() {
       close();
       await outbox.forget(outbox.getState().entries);
+      const draftPhotoKeys = Object.values(drafts.getState()).flatMap((draft) => draft?.photoKeys ?? []);
+      for (const photoKey of draftPhotoKeys) await services.photoStore.removePhoto(photoKey).catch(reportFault);
       await Promise.all([cacheArea.erase(), area.erase()]);
     },
   };
