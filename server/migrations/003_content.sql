@@ -8,6 +8,8 @@ create table content_items (
   latest_version integer not null,
   published_version integer,
   published_at timestamptz,
+  -- The latest version's values, folded by foldForSearch.
+  search_text text not null,
   unique (kind, key),
   unique (kind, starter_key)
 );
@@ -17,6 +19,7 @@ create table content_versions (
   version integer not null,
   data jsonb not null,
   imported boolean not null,
+  restored_from integer,
   author_id uuid references users on delete set null,
   created_at timestamptz not null,
   primary key (item_id, version)

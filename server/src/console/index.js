@@ -1,3 +1,4 @@
 import { mountConsole } from './mountConsole.js';
+import { consoleRoutes } from './routes.js';
 
-export const editorsConsole = { routes: [], mount: mountConsole };
+export const editorsConsole = { routes: consoleRoutes, mount: mountConsole };
