@@ -22,14 +22,22 @@ function getHeadline({ kind, sourceType, ids }, t) {
   return t(`notices.kinds.${kind}`);
 }
 
+function getHint({ kind, sourceType }, t) {
+  if (kind !== 'post_hidden') return null;
+  if (sourceType === 'review' || sourceType === 'photo') return t('notices.appealHint');
+  // Reports with the reason 'at_risk' also hide a Club post, and then its author may need help.
+  return `${t('notices.appealHint')} ${t('notices.helplineHint')}`;
+}
+
 /** `group` is an item of `groupNotices`. */
 export default function NoticeRow({ group, now, onPress }) {
   const { t, format } = useLocale();
   const { colors } = useTheme();
   const { kind, targetTitle, isRead, createdAt } = group;
   const headline = getHeadline(group, t);
+  const hint = getHint(group, t);
   const age = format.ago(createdAt, now);
-  const label = [isRead ? null : t('notices.unread'), headline, targetTitle, age].filter(Boolean).join(', ');
+  const label = [isRead ? null : t('notices.unread'), headline, targetTitle, hint, age].filter(Boolean).join(', ');
 
   return (
     <Card label={label} onPress={onPress} style={styles.card}>
@@ -37,6 +45,11 @@ export default function NoticeRow({ group, now, onPress }) {
       <View style={styles.content}>
         <AppText variant={isRead ? 'body' : 'strong'}>{headline}</AppText>
         {targetTitle ? <AppText variant="caption">{targetTitle}</AppText> : null}
+        {hint && (
+          <AppText variant="caption" tone="muted">
+            {hint}
+          </AppText>
+        )}
         <AppText variant="caption" tone="muted">
           {age}
         </AppText>
