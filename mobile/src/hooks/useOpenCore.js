@@ -2,35 +2,36 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { openCore } from '../services/core.js';
 
-/** Opens the core, and keeps it awake while the app is in front. Gives `{ core }`, or `{ retry }` if it failed. */
+/** Opens the core and keeps it active while the app is in the foreground. Returns `{ core }`, or `{ retry }` on failure. */
 export function useOpenCore(services) {
-  const [outcome, setOutcome] = useState({});
-  const [attempt, setAttempt] = useState(0);
-  const { core } = outcome;
+  const [result, setResult] = useState({});
+  const [attemptCount, setAttemptCount] = useState(0);
+  const { core } = result;
 
   useEffect(() => {
-    openCore(services).then(
-      (opened) => setOutcome({ core: opened }),
+    const corePromise = openCore(services).then(
+      (openedCore) => {
+        setResult({ core: openedCore });
+        return openedCore;
+      },
       (error) => {
         services.crashReports.record(error);
-        setOutcome({ retry: () => setAttempt(attempt + 1) });
+        setResult({ retry: () => setAttemptCount(attemptCount + 1) });
       },
     );
-  }, [services, attempt]);
+    // Android can remount the app in a live JavaScript runtime, where two cores would share one stored outbox.
+    return () => corePromise.then((openedCore) => openedCore?.close());
+  }, [services, attemptCount]);
 
   useEffect(() => {
     if (!core) return undefined;
-    const follow = (state) => {
+    const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') core.wake();
       if (state === 'background') core.sleep();
-    };
-    const subscription = AppState.addEventListener('change', follow);
+    });
     core.wake();
-    return () => {
-      subscription.remove();
-      core.sleep();
-    };
+    return () => subscription.remove();
   }, [core]);
 
-  return outcome;
+  return result;
 }
