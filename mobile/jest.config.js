@@ -24,4 +24,5 @@ export default {
   globalSetup: '<rootDir>/test/support/globalSetup.mjs',
   // The first render in a worker also transforms the app's modules.
   testTimeout: 120_000,
+  forceExit: true,
 };
