@@ -1,28 +1,37 @@
 import { addDays } from '../time/calendar.js';
 import { week30Date } from './stage.js';
-import { FIRST_WEEK, splitWeekKey, WEEK_KEYS } from './weeks.js';
+import { LAST_BABY_WEEK, LAST_WEEK, weekKey } from './weeks.js';
 
-// Topped up each time she opens the app. One who has stopped opening it is left in peace after two months.
+// The plan is refreshed whenever the app opens, so an inactive user stops receiving these after two months.
 const WEEKS_AHEAD = 8;
 
-export function week30Reminders({ stage, awaitedDueDate }) {
-  const dueDate = { early: stage.dueDate, none: awaitedDueDate, ended: awaitedDueDate, baby: awaitedDueDate }[
-    stage.kind
-  ];
+function getWeek30DueDate({ stage, records, awaitedDueDate }) {
+  if (stage.kind === 'pregnant') return null;
+  // A stage is 'early' after a corrected due date. Week 30 is then the next new week, and follows that setting.
+  if (stage.kind === 'early') return records.profile.notifyWeek ? stage.dueDate : null;
+  return awaitedDueDate;
+}
+
+export function listWeek30Reminders(context) {
+  const dueDate = getWeek30DueDate(context);
   return dueDate ? [{ kind: 'week30', key: 'start', date: week30Date(dueDate), link: 'today' }] : [];
 }
 
-function firstDayOf({ stage: part, index }, { dueDate, birthDate }) {
-  return part === 'baby' ? addDays(birthDate, index * 7) : addDays(dueDate, (index - 40) * 7 - 6);
+function getWeekStart({ kind, dueDate, birthDate }, week) {
+  return kind === 'baby' ? addDays(birthDate, week * 7) : addDays(dueDate, (week - 40) * 7 - 6);
 }
 
-export function newWeekReminders({ stage, records, today }) {
-  const part = { pregnant: 'preg', baby: 'baby' }[stage.kind];
-  if (!records.profile.notifyWeek) return [];
+export function listNewWeekReminders({ stage, records }) {
+  const isBorn = stage.kind === 'baby';
+  if (!records.profile.notifyWeek || !(isBorn || stage.kind === 'pregnant')) return [];
 
-  return WEEK_KEYS.map((key) => ({ key, ...splitWeekKey(key) }))
-    .filter((week) => week.stage === part && week.index > (part === 'preg' ? FIRST_WEEK : 0))
-    .map((week) => ({ kind: 'week', key: week.key, date: firstDayOf(week, stage), link: 'today' }))
-    .filter(({ date }) => date >= today)
-    .slice(0, WEEKS_AHEAD);
+  // Baby week 0 starts on the day of birth, which gets no reminder.
+  const firstWeek = Math.max(stage.week, 1);
+  const lastWeek = Math.min(stage.week + WEEKS_AHEAD, isBorn ? LAST_BABY_WEEK : LAST_WEEK);
+  const reminders = [];
+  for (let week = firstWeek; week <= lastWeek; week += 1) {
+    const key = weekKey(isBorn ? 'baby' : 'preg', week);
+    reminders.push({ kind: 'week', key, date: getWeekStart(stage, week), link: 'today' });
+  }
+  return reminders;
 }

@@ -1,1 +1,4 @@
-export * from './vaccine.js';
+export * from './markForm.js';
+export * from './marks.js';
+export * from './timeline.js';
+export { VACCINE_TIME_UNITS, vaccineSchema } from './vaccine.js';
