@@ -1,9 +1,12 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { definePushService } from '../src/services/interfaces.js';
 
-const CHANNEL = 'reminders';
+const { AndroidImportance, IosAuthorizationStatus, SchedulableTriggerInputTypes } = Notifications;
 
+const CHANNEL_ID = 'reminders';
+
+// Without a handler, a notification that arrives while the app is open is discarded.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -13,29 +16,48 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android 13 asks for the permission only once a channel exists. On iOS this does nothing.
-const ensureChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Ботам',
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: 'Ботам', importance: AndroidImportance.DEFAULT });
+}
 
-const toPermission = ({ granted, canAskAgain }) => (granted && 'granted') || (canAskAgain ? 'undetermined' : 'denied');
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
+}
+
+/**
+ * Neither `status` nor `granted` is enough alone. Android 13+ reports `status: 'denied'` before the first prompt, and
+ * its `granted` ignores whether notifications are enabled. iOS reports provisional delivery as 'undetermined'.
+ */
+async function resolvePermission({ status, granted, canAskAgain, ios }) {
+  if (ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'granted';
+  if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
+/** A trigger with only `channelId` fires immediately. The library converts it to null on iOS. */
+function createTrigger(date) {
+  if (!date) return { channelId: CHANNEL_ID };
+  return { channelId: CHANNEL_ID, type: SchedulableTriggerInputTypes.DATE, date };
+}
 
 export const push = definePushService({
-  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  permission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
 
   async register() {
-    await ensureChannel();
-    return toPermission(await Notifications.requestPermissionsAsync());
+    // Android 13 shows the prompt only once a channel exists.
+    await createChannel();
+    return resolvePermission(await Notifications.requestPermissionsAsync());
   },
 
   async scheduleLocal({ id, title, body, link, at }) {
-    await ensureChannel();
+    await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: { link } },
-      trigger: { channelId: CHANNEL, ...(at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at }) },
+      trigger: createTrigger(at),
     });
   },
 
@@ -45,13 +67,16 @@ export const push = definePushService({
   dismissAll: Notifications.dismissAllNotificationsAsync,
 
   onMessage(listener) {
-    function follow(response) {
-      if (!response) return;
+    function handleResponse(response) {
+      // The native module keeps the last response, which the next subscriber would otherwise receive again.
       Notifications.clearLastNotificationResponse();
       listener({ link: response.notification.request.content.data.link });
     }
-    follow(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    // A tap that launched the app was emitted before JavaScript could subscribe.
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
     return () => subscription.remove();
   },
 
