@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import DoseCard from '../../components/vaccines/DoseCard.js';
+import VisitActions from '../../components/vaccines/VisitActions.js';
+import { useStage } from '../../hooks/useStage.js';
+import { useStageWords } from '../../hooks/useStageWords.js';
+import { useVaccineFormat, useVisit } from '../../hooks/useVaccines.js';
+import UnavailableScreen from './UnavailableScreen.js';
+
+export default function VisitScreen({ navigation: { navigate }, route }) {
+  const { t } = useTranslation();
+  const { formatTitle } = useVaccineFormat();
+  const { babyName } = useStageWords();
+  const stage = useStage();
+  const { baby, visit } = useVisit(route.params);
+  if (!visit) return <UnavailableScreen />;
+
+  // The footer already marks the only dose of a visit.
+  const hasMarkButton = (dose) => baby !== null && (dose.isMarked || visit.doses.length > 1);
+
+  function openMarkForm({ id, status }) {
+    const state = status === 'postponed' ? 'postponed' : 'given';
+    navigate('MarkDoses', { babyId: baby.id, visitKey: visit.key, doseIds: [id], state });
+  }
+
+  return (
+    <Screen
+      title={formatTitle(visit)}
+      subtitle={stage.babies.length > 1 ? babyName(baby, stage) : null}
+      footer={baby && visit.status !== 'given' && <VisitActions baby={baby} visit={visit} />}
+    >
+      {visit.doses.map((dose) => (
+        <DoseCard key={dose.id} dose={dose} onMark={hasMarkButton(dose) ? () => openMarkForm(dose) : null} />
+      ))}
+      <Card title={t('vaccines.clinicTitle')}>
+        <AppText>{t('vaccines.clinicText')}</AppText>
+      </Card>
+      <Card rows>
+        <Row
+          icon="medical-bag"
+          tone="rose"
+          title={t('today.whenToCall')}
+          subtitle={t('today.whenToCallHint')}
+          onPress={() => navigate('WhenToCall')}
+        />
+      </Card>
+    </Screen>
+  );
+}
