@@ -2,8 +2,9 @@ import * as z from 'zod';
 import { roomFields } from '../rooms/schemas.js';
 
 const NUMBER = '\\d{1,3}(?:[.,]\\d+)?';
+const DEGREES = `[+-]?${NUMBER}(?:e\\+?\\d\\d?)?`;
 const HEMISPHERE = '(?:[ne]|с\\.? ?ш\\.?|в\\.? ?д\\.?)';
-const COORDINATE = `([+-]?${NUMBER})(?: ?°(?: ?(${NUMBER})['′](?: ?(${NUMBER})["″])?)?)?(?: ?${HEMISPHERE})?`;
+const COORDINATE = `(${DEGREES})(?: ?°(?: ?(${NUMBER})['′](?: ?(${NUMBER})["″])?)?)?(?: ?${HEMISPHERE})?`;
 const SINGLE_COORDINATE = new RegExp(`^${COORDINATE}$`, 'i');
 const COORDINATE_PAIR = new RegExp(`^${COORDINATE}[ ,;]+${COORDINATE}$`, 'i');
 
@@ -17,7 +18,7 @@ function toDegrees(parts) {
 
 const matchText = (pattern, text) => pattern.exec(text.trim().replace(/\s+/g, ' '));
 
-/** Returns degrees for '43.2381', '43,2381° N' or `43°14'17"`, and null for anything else. */
+/** Returns degrees for '43.2381', '43,2381° N', '4,32381E+01' or `43°14'17"`, and null for anything else. */
 export function parseTypedCoordinate(text) {
   const match = matchText(SINGLE_COORDINATE, text);
   return match ? toDegrees(match.slice(1)) : null;

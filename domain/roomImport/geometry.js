@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { roundCoordinate } from './coordinates.js';
 
-// A GeoJSON position is [longitude, latitude], with an optional altitude.
-const point = z.array(z.number()).min(2);
+// A GeoJSON position is [longitude, latitude], with an optional altitude. Some converters quote the numbers.
+const point = z.array(z.union([z.number(), z.string().min(1).pipe(z.coerce.number())])).min(2);
 const line = z.array(point).min(1);
 const polygon = z.array(line).min(1);
 

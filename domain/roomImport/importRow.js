@@ -11,6 +11,8 @@ const importedRoomSchema = editorRoomSchema.omit({ districtId: true });
 /** An error or warning about one field of a row. `text` is the offending input, which the message quotes. */
 export const createIssue = (field, code, text = '') => ({ field, code, text: text.slice(0, QUOTED_TEXT_MAX) });
 
+export const collapseSpaces = (text = '') => text.replace(/\s+/g, ' ').trim();
+
 /** A room has one text for both languages, so generated text holds both. */
 export const formatFloor = (floor) => `Қабат / этаж: ${floor}`;
 

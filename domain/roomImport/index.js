@@ -7,4 +7,5 @@ export * from './hoursText.js';
 export * from './importFile.js';
 export * from './osmFeatures.js';
 export * from './tableRows.js';
+export * from './template.js';
 export * from './typedHours.js';

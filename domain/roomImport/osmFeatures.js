@@ -1,6 +1,6 @@
 import { getGeometryCentre } from './geometry.js';
 import { assertRowCount, createFileError } from './importFile.js';
-import { buildImportRow, createIssue } from './importRow.js';
+import { buildImportRow, collapseSpaces, createIssue } from './importRow.js';
 import { getSkipReason, readOsmTags } from './osmTags.js';
 
 const ELEMENT_TYPES = { n: 'node', w: 'way', r: 'relation' };
@@ -19,7 +19,7 @@ function getElementId(id, properties) {
 function pickTextValues(properties) {
   const entries = Object.entries(properties ?? {})
     .filter(([, value]) => typeof value === 'string' || typeof value === 'number')
-    .map(([key, value]) => [key, String(value).trim()]);
+    .map(([key, value]) => [key, collapseSpaces(String(value))]);
   return Object.fromEntries(entries.filter(([, value]) => value !== ''));
 }
 

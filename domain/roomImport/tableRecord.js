@@ -1,7 +1,7 @@
 import { AMENITIES } from '../rooms/schemas.js';
 import { findAccessType, findAmenity, findPlaceType, findYesOrNo } from './cellValues.js';
 import { parseTypedCoordinate, parseTypedPosition } from './coordinates.js';
-import { buildImportRow, createIssue, formatFloor } from './importRow.js';
+import { buildImportRow, collapseSpaces, createIssue, formatFloor } from './importRow.js';
 import { normalizeTypedHours } from './typedHours.js';
 
 // Each reader below returns a field's value, and appends what it cannot read to `issues.errors` or `issues.warnings`.
@@ -52,12 +52,15 @@ function readAmenityColumn(record, amenity, issues) {
   return answer === 'yes';
 }
 
-const collapseSpaces = (text = '') => text.replace(/\s+/g, ' ');
+function readDirections({ floor, directions }) {
+  // A cell in a number format holds '2,00' for 2.
+  const floorText = floor ? formatFloor(floor.replace(/[.,]0+$/, '')) : '';
+  return collapseSpaces([floorText, directions].filter(Boolean).join('. '));
+}
 
 /** Returns the import row for `record`, which maps column names to the non-empty cells of one table row. */
 export function parseTableRecord(record) {
   const issues = { errors: [], warnings: [] };
-  const directions = [record.floor && formatFloor(record.floor), record.directions].filter(Boolean).join('. ');
   const fields = {
     name: collapseSpaces(record.name),
     position: readPosition(record, issues),
@@ -69,7 +72,7 @@ export function parseTableRecord(record) {
     ],
     hours: normalizeTypedHours(collapseSpaces(record.hours)),
     address: collapseSpaces(record.address),
-    directions: collapseSpaces(directions),
+    directions: readDirections(record),
   };
   return buildImportRow({ fields, districtText: record.districtId, ...issues });
 }

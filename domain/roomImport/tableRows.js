@@ -5,6 +5,9 @@ import { parseTableRecord } from './tableRecord.js';
 
 // People type a dash for "nothing here".
 const EMPTY_CELL = /^[-–—]?$/;
+// What a spreadsheet saves for a failed formula, such as '#ССЫЛКА!' or '#N/A'.
+const FORMULA_ERROR = /^#(?:N\/A|Н\/Д|[A-ZА-Я/0]+[!?])$/;
+const TOTAL_ROW = /^(?:итого|всего|барлығы|жиыны|total)[\d\s:.,]*$/i;
 
 function findHeaderIndex(rows) {
   const columnCounts = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => countKnownColumns(cells));
@@ -22,12 +25,19 @@ function buildRecord(columns, cells) {
   return record;
 }
 
+/** Returns the error that makes a whole row unreliable, or undefined. */
+function findRowError(columns, cells) {
+  // An unquoted delimiter, such as a decimal comma in a comma-separated file, shifts the cells after it.
+  if (cells.slice(columns.length).some((cell) => cell.trim())) return createIssue('row', 'extra_cells');
+
+  const errorCell = cells.find((cell, index) => columns[index] && FORMULA_ERROR.test(cell));
+  return errorCell ? createIssue('row', 'formula_error', errorCell) : undefined;
+}
+
 function parseRow(columns, { rowNumber, cells }) {
   const row = parseTableRecord(buildRecord(columns, cells));
-  // An unquoted delimiter, such as a decimal comma in a comma-separated file, shifts the cells after it.
-  const hasExtraCells = cells.slice(columns.length).some((cell) => cell.trim());
-  if (hasExtraCells) return { rowNumber, name: row.name, errors: [createIssue('row', 'extra_cells')], warnings: [] };
-  return { rowNumber, ...row };
+  const error = findRowError(columns, cells);
+  return error ? { rowNumber, name: row.name, errors: [error], warnings: [] } : { rowNumber, ...row };
 }
 
 /** Takes the non-empty rows of a table as `{ rowNumber, cells }`. Returns `{ rows, ignoredColumns }`. */
@@ -40,7 +50,8 @@ export function parseRoomTable(tableRows) {
 
   // A table that was pasted together from several repeats its header.
   const isHeader = ({ cells }) => cells.every((cell, index) => cell === headerCells[index]);
-  const dataRows = tableRows.slice(headerIndex + 1).filter((row) => !isHeader(row));
+  const isTotal = ({ cells }) => TOTAL_ROW.test(cells.join(' ').trim());
+  const dataRows = tableRows.slice(headerIndex + 1).filter((row) => !isHeader(row) && !isTotal(row));
   assertRowCount(dataRows.length);
 
   return { rows: dataRows.map((row) => parseRow(columns, row)), ignoredColumns };

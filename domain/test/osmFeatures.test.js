@@ -101,6 +101,12 @@ describe('geometry', () => {
     });
   }
 
+  test('reads quoted coordinates', () => {
+    const { room } = parseFeature({ geometry: { type: 'Point', coordinates: ['76.945', '43.238'] } });
+
+    assert.deepEqual([room.lat, room.lng], [43.238, 76.945]);
+  });
+
   test('reports a point in latitude-first order as swapped', () => {
     const { errors } = parseFeature({ geometry: { type: 'Point', coordinates: [43.2381, 76.9452] } });
 

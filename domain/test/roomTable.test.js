@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { DISTRICTS, metresBetween } from '../index.js';
-import { classifyImportRows, parseRoomTable, parseTypedPosition } from '../roomImport/index.js';
+import { DISTRICTS, LANGUAGES, metresBetween } from '../index.js';
+import { buildImportTemplate, classifyImportRows, parseRoomTable, parseTypedPosition } from '../roomImport/index.js';
 
 const parseTable = (table) => parseRoomTable(table.map((cells, index) => ({ rowNumber: index + 1, cells })));
 
@@ -62,14 +62,33 @@ describe('headers and values', () => {
     assert.equal(parseTable([header, ['Мега', '43.2381, 76.9452'], header]).rows.length, 1);
   });
 
+  test('skips a row of totals', () => {
+    const table = [
+      ['Название', 'Координаты'],
+      ['Мега', '43.2381, 76.9452'],
+      ['Итого:', '1'],
+    ];
+
+    assert.equal(parseTable(table).rows.length, 1);
+  });
+
+  for (const language of LANGUAGES) {
+    test(`reads every column of the ${language} template`, () => {
+      const header = buildImportTemplate(language).trim().split(';');
+
+      assert.deepEqual(parseTable([header, ['Мега']]).ignoredColumns, []);
+    });
+  }
+
   test('puts the floor before the directions', () => {
-    assert.equal(parseCells({ Этаж: '2', Ориентир: 'У лифтов' }).room.directions, 'Қабат / этаж: 2. У лифтов');
+    assert.equal(parseCells({ Этаж: '2,00', Ориентир: 'У лифтов' }).room.directions, 'Қабат / этаж: 2. У лифтов');
   });
 
   const INVALID_ROWS = [
     [{ name: ' ' }, ['name: required']],
     [{ name: 'м'.repeat(101) }, ['name: too_long']],
     [{ name: 'Уголок Нутрилон' }, ['name: has_promotion']],
+    [{ address: '#ССЫЛКА!' }, ['row: formula_error']],
     [{ lng: '' }, ['position: required']],
     [{ lat: '43.23.81' }, ['position: coordinate_unreadable']],
     [{ lat: '55.7558', lng: '37.6173' }, ['position: outside_kazakhstan']],
@@ -107,6 +126,7 @@ describe('coordinates', () => {
     '43.2375, 76.945',
     '43,2375; 76,945',
     '43,2375,76,945',
+    '4,32375E+01 7,6945E+01',
     '43.2375° с. ш. 76.945° в. д.',
     `43°14'15"N 76°56'42"E`,
   ]) {
