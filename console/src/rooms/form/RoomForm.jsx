@@ -1,0 +1,52 @@
+import { districtLabel, DISTRICTS, PLACE_TYPES, ROOM_ACCESS_TYPES } from '@botam/domain';
+import { Alert, Button, Card, Stack } from '@mui/material';
+import { useLocaleState, useTranslate } from 'react-admin';
+import { Link, Navigate } from 'react-router-dom';
+import FormTextField from '../components/FormTextField.jsx';
+import { getRoomPath } from '../paths.js';
+import AmenitiesField from './AmenitiesField.jsx';
+import HoursField from './HoursField.jsx';
+import { useRoomForm } from './useRoomForm.js';
+
+export default function RoomForm({ room }) {
+  const translate = useTranslate();
+  const [language] = useLocaleState();
+  const { control, correction, handleSubmit } = useRoomForm(room);
+  if (correction.isSuccess) return <Navigate to={getRoomPath(room.id)} replace />;
+
+  const buildOptions = (values, group) =>
+    values.map((value) => ({ value, label: translate(`rooms.${group}.${value}`) }));
+  const districtOptions = DISTRICTS.map(({ id }) => ({ value: id, label: districtLabel(id, language) }));
+
+  return (
+    <Card>
+      <Stack component="form" noValidate onSubmit={handleSubmit} spacing={2.5} sx={{ p: 2.5, pt: 3 }}>
+        <FormTextField control={control} name="name" />
+        <Stack direction={{ sm: 'row' }} spacing={2.5}>
+          <FormTextField control={control} name="placeType" options={buildOptions(PLACE_TYPES, 'placeTypes')} />
+          <FormTextField control={control} name="access" options={buildOptions(ROOM_ACCESS_TYPES, 'accessTypes')} />
+        </Stack>
+        <FormTextField control={control} name="districtId" options={districtOptions} />
+        <FormTextField control={control} name="address" />
+        <FormTextField control={control} name="position" helperText={translate('rooms.edit.positionHint')} />
+        <FormTextField
+          control={control}
+          name="directions"
+          multiline
+          helperText={translate('rooms.edit.directionsHint')}
+        />
+        <HoursField control={control} />
+        <AmenitiesField control={control} />
+        {correction.isError && <Alert severity="error">{translate(correction.error.message)}</Alert>}
+        <Stack direction="row" spacing={1}>
+          <Button type="submit" variant="contained" disabled={correction.isPending}>
+            {translate('ra.action.save')}
+          </Button>
+          <Button component={Link} to={getRoomPath(room.id)}>
+            {translate('ra.action.cancel')}
+          </Button>
+        </Stack>
+      </Stack>
+    </Card>
+  );
+}

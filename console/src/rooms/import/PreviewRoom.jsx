@@ -1,0 +1,36 @@
+import { districtLabel } from '@botam/domain';
+import { formatHoursText } from '@botam/domain/roomImport/index.js';
+import { Typography } from '@mui/material';
+import { useLocaleState, useTranslate } from 'react-admin';
+import MapLink from '../components/MapLink.jsx';
+import { joinParts } from '../format.js';
+
+/** Shows every field of an import row as it will be stored. */
+export default function PreviewRoom({ row: { name, room, isDistrictEstimated } }) {
+  const translate = useTranslate();
+  const [language] = useLocaleState();
+
+  return (
+    <>
+      <strong>{name || translate('roomImport.unnamed')}</strong>
+      {room && (
+        <Typography component="div" variant="body2" color="textSecondary">
+          <div>
+            {districtLabel(room.districtId, language)}{' '}
+            {isDistrictEstimated && translate('roomImport.districtEstimated')}
+            {' · '}
+            <MapLink position={room} />
+          </div>
+          <div>{joinParts(translate(`rooms.placeTypes.${room.placeType}`), room.address, room.directions)}</div>
+          <div>
+            {joinParts(
+              formatHoursText(room.hours, language),
+              translate(`rooms.accessTypes.${room.access}`),
+              ...room.amenities.map((amenity) => translate(`rooms.fields.${amenity}`)),
+            )}
+          </div>
+        </Typography>
+      )}
+    </>
+  );
+}
