@@ -15,7 +15,8 @@ export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation with no observer is re-checked every gcTime, so 0 would be a busy loop.
+      mutations: { networkMode: 'always', gcTime: 100 },
     },
   });
 

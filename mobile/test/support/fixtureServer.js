@@ -2,6 +2,11 @@ import { ERROR_STATUS, Refusal } from '@botam/domain';
 
 const ERROR_CODES = { 401: 'signed_out', 429: 'rate_limited', 500: 'internal' };
 
+const pendingReleases = [];
+afterEach(() => {
+  for (const release of pendingReleases.splice(0)) release();
+});
+
 /** Returns the path parameters when `request` matches a route such as 'GET /rooms/:id', otherwise null. */
 function matchRoute(route, request) {
   const pattern = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
@@ -87,6 +92,7 @@ export function createFixtureServer() {
         await released;
         return response;
       });
+      pendingReleases.push(release);
       return release;
     },
   };
