@@ -56,6 +56,12 @@ test("does not emit a blocked user's answer to the blocker", async () => {
   assert.equal((await waitForEvent(viewerSocket, 'answer:new')).answer.id, expectedId);
 });
 
+test('accepts a report that arrives after the block of its author', async () => {
+  const { viewer, blocked } = await createBlock();
+  const report = { targetType: 'question', targetId: await postQuestion(blocked), reason: 'abuse' };
+  assert.equal((await viewer.post('/reports', report)).status, 200);
+});
+
 test('shows the posts again after unblocking', async () => {
   const { viewer, blocked } = await createBlock();
   const id = await postQuestion(blocked);

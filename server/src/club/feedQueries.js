@@ -1,7 +1,7 @@
 import { parseQuestionSearch } from '@botam/domain';
 import sql, { join, raw } from 'sql-template-tag';
 import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR } from './paging.js';
-import { QUESTION_COLUMNS } from './questionQueries.js';
+import { selectQuestionColumns } from './questionQueries.js';
 import { countVisibleAnswers, isQuestionVisible } from './visibility.js';
 
 const EXCERPT_LENGTH = 160;
@@ -18,7 +18,7 @@ function buildConditions(viewerId, { clubId, topic, unanswered, cursor = MAX_CUR
 // The limit is a literal. With a parameter, PostgreSQL would plan the prepared statement again on every call.
 async function selectPage(db, viewerId, source, conditions) {
   const rows = await db.all(sql`
-    select ${QUESTION_COLUMNS}, q.sequence_number as cursor, left(q.body, ${EXCERPT_LENGTH}) as excerpt,
+    select ${selectQuestionColumns(viewerId)}, q.sequence_number as cursor, left(q.body, ${EXCERPT_LENGTH}) as excerpt,
            ${countVisibleAnswers(viewerId)} as "answerCount"
     from ${source} q
     where ${join(conditions, ' and ')}

@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR } from './paging.js';
 import { countVisibleAnswers, isThreadVisible, selectAuthorColumns } from './visibility.js';
 
-export const QUESTION_COLUMNS = sql`
+export const selectQuestionColumns = (viewerId) => sql`
   q.id, q.title, q.topic, q.club_id as "clubId", q.anonymous, ${selectAuthorColumns(sql`q`)},
-  q.created_at as "createdAt"`;
+  coalesce(q.user_id = ${viewerId}, false) as "isOwn", q.created_at as "createdAt"`;
 
 export const insertQuestion = (db, userId, { id, title, body, topic, clubId, anonymous }, now) =>
   db.run(sql`
@@ -17,14 +17,15 @@ export const insertQuestion = (db, userId, { id, title, body, topic, clubId, ano
 /** Returns the question of a thread that `viewerId` may open, or undefined. */
 export const findThreadQuestion = (db, viewerId, questionId) =>
   db.one(sql`
-    select ${QUESTION_COLUMNS}, q.body, q.deleted, coalesce(q.user_id = ${viewerId}, false) as "isOwn"
+    select ${selectQuestionColumns(viewerId)}, q.body, q.deleted
     from questions q
     where q.id = ${questionId} and ${isThreadVisible(viewerId)}`);
 
 /** Includes hidden questions, so that the author can see their state and delete them. */
 export async function listOwnQuestions(db, userId, cursor = MAX_CURSOR) {
   const rows = await db.all(sql`
-    select ${QUESTION_COLUMNS}, q.sequence_number as cursor, q.hidden, ${countVisibleAnswers(userId)} as "answerCount"
+    select ${selectQuestionColumns(userId)}, q.sequence_number as cursor, q.hidden,
+           ${countVisibleAnswers(userId)} as "answerCount"
     from questions q
     where q.user_id = ${userId} and not q.deleted and q.sequence_number < ${cursor}
     order by q.sequence_number desc

@@ -3,10 +3,13 @@ import { describeAnswers, findVisibleAnswer, updateAnswerHidden } from './answer
 import { describeQuestions, findThreadQuestion, updateQuestionHidden } from './questionQueries.js';
 import { emitThreadChanged } from './threadEvents.js';
 
+// Visibility is checked without the reporter's blocks: a block may reach the server before the report queued with it.
+const NO_VIEWER = null;
+
 export const reportTargets = {
   question: {
-    async isVisible({ db, user }, id) {
-      const question = await findThreadQuestion(db, user.id, id);
+    async isVisible({ db }, id) {
+      const question = await findThreadQuestion(db, NO_VIEWER, id);
       return Boolean(question) && !question.deleted;
     },
     describe: ({ db }, ids) => describeQuestions(db, ids),
@@ -18,7 +21,7 @@ export const reportTargets = {
   },
 
   answer: {
-    isVisible: async ({ db, user }, id) => Boolean(await findVisibleAnswer(db, user.id, id)),
+    isVisible: async ({ db }, id) => Boolean(await findVisibleAnswer(db, NO_VIEWER, id)),
     describe: ({ db }, ids) => describeAnswers(db, ids),
     async setHidden(context, id, hidden) {
       const updated = await updateAnswerHidden(context.db, id, hidden);

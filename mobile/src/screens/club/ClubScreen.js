@@ -1,7 +1,47 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Steppe from '../../components/art/Steppe.js';
+import ClubInvitation from '../../components/club/ClubInvitation.js';
+import MyClubs from '../../components/club/MyClubs.js';
+import QuestionFeed from '../../components/club/QuestionFeed.js';
+import TabbedContent from '../../components/club/TabbedContent.js';
+import NoticesButton from '../../components/notices/NoticesButton.js';
+import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useStage } from '../../hooks/useStage.js';
 
 export default function ClubScreen() {
   const { t } = useTranslation();
-  return <Screen home title={t('tabs.club')} />;
+  const { isGuest } = useAccount();
+  const stage = useStage();
+  const [hasOptedIn, setHasOptedIn] = useState(false);
+
+  // Other users' questions are about babies, so after a pregnancy ends they are shown only on request.
+  if (stage.kind === 'ended' && !hasOptedIn) {
+    return (
+      <Screen home title={t('tabs.club')} actions={<NoticesButton />}>
+        <Placeholder
+          art={Steppe}
+          title={t('club.paused.title')}
+          text={t('club.paused.text')}
+          action={{ kind: 'plain', label: t('club.paused.open'), onPress: () => setHasOptedIn(true) }}
+        />
+      </Screen>
+    );
+  }
+  if (isGuest) return <ClubInvitation home />;
+
+  return (
+    <Screen home title={t('tabs.club')} actions={<NoticesButton />} scroll={false}>
+      <TabbedContent
+        label={t('tabs.club')}
+        initialValue="questions"
+        tabs={[
+          { value: 'clubs', label: t('club.tabs.clubs'), content: <MyClubs /> },
+          { value: 'questions', label: t('club.tabs.questions'), content: <QuestionFeed /> },
+        ]}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import CamelCalf from '../art/CamelCalf.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import Placeholder from '../Placeholder.js';
+import Screen from '../Screen.js';
+import IconText from './IconText.js';
+
+const BENEFITS = [
+  { name: 'anonymous', icon: 'incognito', tone: 'primary' },
+  { name: 'month', icon: 'calendar-heart', tone: 'rose' },
+  { name: 'district', icon: 'home-group', tone: 'green' },
+];
+
+/** The screen that a guest sees in place of Club content. `home` is passed to Screen. */
+export default function ClubInvitation({ home }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  return (
+    <Screen
+      home={home}
+      title={t('tabs.club')}
+      footer={
+        <>
+          <Button label={t('common.signIn')} onPress={() => navigate('SignIn')} />
+          <Button kind="plain" label={t('profile.clubRules')} onPress={() => navigate('ClubRules')} />
+        </>
+      }
+    >
+      <Placeholder art={CamelCalf} title={t('club.invitation.title')} text={t('club.invitation.text')} />
+      <Card>
+        {BENEFITS.map(({ name, icon, tone }) => (
+          <IconText key={name} icon={icon} tone={tone} text={t(`club.invitation.${name}`)} />
+        ))}
+      </Card>
+    </Screen>
+  );
+}

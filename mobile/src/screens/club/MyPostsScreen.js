@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import OwnAnswers from '../../components/club/OwnAnswers.js';
+import OwnQuestions from '../../components/club/OwnQuestions.js';
+import TabbedContent from '../../components/club/TabbedContent.js';
+import Screen from '../../components/Screen.js';
+
+export default function MyPostsScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('profile.posts')} scroll={false}>
+      <TabbedContent
+        label={t('profile.posts')}
+        initialValue="questions"
+        tabs={[
+          { value: 'questions', label: t('club.tabs.questions'), content: <OwnQuestions /> },
+          { value: 'answers', label: t('club.tabs.answers'), content: <OwnAnswers /> },
+        ]}
+      />
+    </Screen>
+  );
+}
