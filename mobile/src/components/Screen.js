@@ -32,6 +32,7 @@ export default function Screen({ footer, onRefresh, scroll = true, children, ...
         <>
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + 48}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
