@@ -4,8 +4,8 @@ import { usePushPermission } from '../hooks/useAccount.js';
 import { useAttempt } from '../hooks/useAttempt.js';
 import Note from './Note.js';
 
-/** Shows only while reminders cannot reach her, and leads to where she can allow them. */
-export default function PermissionNote() {
+/** Renders only while the notification permission is missing, and requests it. `text` replaces the default reason. */
+export default function PermissionNote({ text }) {
   const { t } = useTranslation();
   const { reminders, services } = useCore();
   const attempt = useAttempt();
@@ -16,7 +16,7 @@ export default function PermissionNote() {
   return (
     <Note
       icon={denied ? 'bell-off-outline' : 'bell-outline'}
-      text={t(denied ? 'notifications.denied' : 'notifications.ask')}
+      text={text ?? t(denied ? 'notifications.denied' : 'notifications.ask')}
       action={t(denied ? 'notifications.openSettings' : 'notifications.allow')}
       onPress={() => attempt(denied ? services.push.openSettings : reminders.askPermission)}
     />
