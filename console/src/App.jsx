@@ -1,8 +1,9 @@
-import { Admin, Resource } from 'react-admin';
+import { Admin } from 'react-admin';
 import { dataProvider } from './api/dataProvider.js';
 import { queryClient } from './api/queryClient.js';
 import { authProvider } from './auth/authProvider.js';
 import SignInPage from './auth/SignInPage.jsx';
+import { contentResources } from './content/index.jsx';
 import HomePage from './home/HomePage.jsx';
 import { createI18nProvider } from './i18n/createI18nProvider.js';
 import Layout from './layout/Layout.jsx';
@@ -30,7 +31,7 @@ export default function App() {
       dashboard={HomePage}
       title="Ботам"
     >
-      <Resource name="cards" />
+      {contentResources}
       {roomResources}
     </Admin>
   );

@@ -4,6 +4,7 @@ import { Box, IconButton, List, Stack, Tooltip, Typography } from '@mui/material
 import { ToggleThemeButton, useLogout, useTranslate } from 'react-admin';
 import { getSession } from '../auth/session.js';
 import NavigationLink from '../components/NavigationLink.jsx';
+import { ContentNavigationLinks } from '../content/index.jsx';
 import { RoomNavigationLinks } from '../rooms/index.jsx';
 import Brand from './Brand.jsx';
 import LanguageSwitch from './LanguageSwitch.jsx';
@@ -18,6 +19,7 @@ export default function Sidebar({ onNavigate }) {
       <Box component="nav" aria-label={translate('app.navigation')} sx={{ flexGrow: 1 }}>
         <List disablePadding onClick={onNavigate}>
           <NavigationLink to="/" end icon={HomeIcon} label={translate('home.title')} />
+          <ContentNavigationLinks />
           <RoomNavigationLinks />
         </List>
       </Box>

@@ -39,6 +39,8 @@ const createThemeOptions = (palette) => ({
       styleOverrides: { root: { lineHeight: 1.3 }, sizeMedium: { minHeight: 44 }, sizeLarge: { minHeight: 48 } },
     },
     MuiCard: { defaultProps: { elevation: 0 }, styleOverrides: { root: { borderRadius: CARD_RADIUS } } },
+    // Keeps a focused field clear of the sticky action bar.
+    MuiCssBaseline: { styleOverrides: { html: { scrollPaddingBlock: '24px 120px' } } },
     MuiDialog: { styleOverrides: { paper: { borderRadius: CARD_RADIUS } } },
     MuiDialogActions: { styleOverrides: { root: { padding: '8px 24px 20px' } } },
     MuiFormControl: { defaultProps: { variant: 'outlined', size: 'small', fullWidth: true } },
@@ -51,6 +53,9 @@ const createThemeOptions = (palette) => ({
       styleOverrides: {
         root: { flexGrow: 1, paddingInline: 12, '&.Mui-selected': { backgroundColor: palette.primary.tint } },
       },
+    },
+    RaNotification: {
+      defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'right' }, autoHideDuration: 6000 },
     },
   },
 });

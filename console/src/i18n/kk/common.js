@@ -7,7 +7,6 @@ export default {
     navigation: 'Бөлімдер',
     retry: 'Қайталау',
   },
-  home: { title: 'Басты бет' },
   signIn: {
     title: 'Редакцияға кіру',
     emailLead: 'Жұмыс поштаңызға код жібереміз. Құпиясөз керек емес.',

@@ -7,7 +7,6 @@ export default {
     navigation: 'Разделы',
     retry: 'Повторить',
   },
-  home: { title: 'Главная' },
   signIn: {
     title: 'Вход для редакторов',
     emailLead: 'Пришлём код на вашу рабочую почту. Пароль не нужен.',

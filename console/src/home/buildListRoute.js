@@ -1,0 +1,3 @@
+/** Returns the route of a kind's list, filtered by `status`. */
+export const buildListRoute = (kind, status) =>
+  `/${kind}?${new URLSearchParams({ filter: JSON.stringify({ status }) })}`;
