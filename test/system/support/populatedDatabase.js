@@ -58,7 +58,7 @@ async function addDrafts(editor) {
   for (const kind of Object.keys(CONTENT_KINDS)) {
     const [first, second] = starterItems.filter((item) => item.kind === kind);
     const { id } = await createContentClient(editor, kind).create(first.data);
-    drafts[kind] = { id, data: first.data, otherData: second.data };
+    drafts[kind] = { id, otherData: second.data };
   }
   return drafts;
 }

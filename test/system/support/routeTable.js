@@ -75,7 +75,7 @@ function listModerationRows({ questionId, textHash, photoId, neighbourId }) {
   ];
 }
 
-function listContentRows(kind, { id, data, otherData }) {
+function listContentRows(kind, { id, otherData }) {
   const path = `/console/${kind}`;
   const params = { id };
   const signOffRows = [
