@@ -1,5 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../AppText.js';
+
+const MIN_LABEL_WIDTH = 116;
 
 /** A label with its amount, which wraps below the label when both do not fit. A screen reader reads it as one item. */
 export default function AmountLine({
@@ -10,10 +12,12 @@ export default function AmountLine({
   valueVariant = 'label',
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View accessible {...props}>
       <View style={styles.line}>
-        <AppText variant={labelVariant} style={styles.label}>
+        <AppText variant={labelVariant} style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           {label}
         </AppText>
         <AppText variant={valueVariant}>{value}</AppText>
@@ -29,5 +33,5 @@ export default function AmountLine({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
-  label: { flexGrow: 1, flexBasis: '48%' },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

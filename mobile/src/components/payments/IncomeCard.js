@@ -6,10 +6,12 @@ import Note from '../Note.js';
 import TextField from '../TextField.js';
 import ChoiceField from './ChoiceField.js';
 
-export default function IncomeCard({ form: { control, getValues, setValue } }) {
+export default function IncomeCard({ form: { control, getValues, setValue }, stage }) {
   const { t, format } = useLocale();
   const [employment, taxRegime] = useWatch({ control, name: ['employment', 'taxRegime'] });
   const isSelfEmployed = employment === 'self_employed';
+  const monthsHints = [t('payments.form.contributionMonthsHint')];
+  if (stage.kind !== 'ended') monthsHints.push(t('payments.form.leaveMonthsHint'));
 
   // Digit grouping makes a missing or extra zero visible.
   function formatIncome() {
@@ -49,7 +51,7 @@ export default function IncomeCard({ form: { control, getValues, setValue } }) {
             control={control}
             name="contributionMonths"
             label={t('payments.form.contributionMonths')}
-            hint={t('payments.form.contributionMonthsHint')}
+            hint={monthsHints.join(' ')}
             inputMode="numeric"
           />
         </>

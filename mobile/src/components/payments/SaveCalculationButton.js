@@ -1,8 +1,8 @@
 import { isSameCalculation, saveCalculation } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../context/CoreContext.js';
-import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useChange } from '../../hooks/useRecords.js';
 import { useSavedCalculations } from '../../hooks/useSavedCalculations.js';
@@ -13,13 +13,14 @@ export default function SaveCalculationButton({ calculation }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { clock, newId } = useServices();
-  const { toast } = useFeedback();
   const { isGuest } = useAccount();
   const change = useChange();
   const isSaved = useSavedCalculations().some((saved) => isSameCalculation(saved, calculation));
 
   async function handleSave() {
-    if (await change(saveCalculation(newId(), calculation, clock.now()))) toast(t('payments.saved.done'));
+    if (await change(saveCalculation(newId(), calculation, clock.now()))) {
+      AccessibilityInfo.announceForAccessibility(t('common.saved'));
+    }
   }
 
   if (isSaved) {

@@ -57,7 +57,7 @@ export default function CalculatorScreen({ navigation }) {
       actions={savedButton}
       footer={<Button label={t('payments.calculate')} onPress={handleSubmit} />}
     >
-      <IncomeCard form={form} />
+      <IncomeCard form={form} stage={stage} />
       <BirthCard control={form.control} stage={stage} />
       <MoreOptionsCard control={form.control} />
     </Screen>

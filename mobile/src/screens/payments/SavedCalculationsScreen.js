@@ -1,6 +1,6 @@
 import { hasNewerRules } from '@botam/domain';
 import { useTranslation } from 'react-i18next';
-import List from '../../components/List.js';
+import Button from '../../components/Button.js';
 import SavedCalculationCard from '../../components/payments/SavedCalculationCard.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
@@ -18,27 +18,27 @@ export default function SavedCalculationsScreen({ navigation }) {
   const openCalculator = () => navigation.navigate('Calculator', undefined, { pop: true });
 
   return (
-    <Screen title={t('profile.calculations')} scroll={false}>
-      <List
-        data={calculations}
-        onRefresh={sync}
-        renderItem={({ item }) => (
-          <SavedCalculationCard
-            calculation={item}
-            isOutdated={hasNewerRules(item.result, ruleSets)}
-            onPress={() => navigation.navigate('SavedCalculation', { id: item.id })}
-          />
-        )}
-        empty={
-          <Placeholder
-            icon="cash-multiple"
-            tone="amber"
-            title={t('payments.saved.emptyTitle')}
-            text={t('payments.saved.emptyText')}
-          />
-        }
-        action={{ icon: 'plus', label: t('payments.saved.add'), onPress: openCalculator }}
-      />
+    <Screen
+      title={t('profile.calculations')}
+      onRefresh={sync}
+      footer={<Button icon="plus" label={t('payments.saved.add')} onPress={openCalculator} />}
+    >
+      {calculations.length === 0 && (
+        <Placeholder
+          icon="cash-multiple"
+          tone="amber"
+          title={t('payments.saved.emptyTitle')}
+          text={t('payments.saved.emptyText')}
+        />
+      )}
+      {calculations.map((calculation) => (
+        <SavedCalculationCard
+          key={calculation.id}
+          calculation={calculation}
+          isOutdated={hasNewerRules(calculation.result, ruleSets)}
+          onPress={() => navigation.navigate('SavedCalculation', { id: calculation.id })}
+        />
+      ))}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { mergeEqualMonths } from '@botam/domain';
+import { isEarlierRuleSetUsed, mergeEqualMonths } from '@botam/domain';
 
 export const hasChildPayments = ({ payments }) => payments.some(({ kind }) => kind === 'childcare');
 
@@ -23,16 +23,22 @@ export function describeInputs({ inputs, result }, { t, format }) {
   return parts.join('\u00a0· ');
 }
 
+function getContributionNoteKey({ employment, contributionMonths, monthsOfLast12 }) {
+  if (employment === 'not_working') return 'payments.notes.notWorking';
+  if (contributionMonths === 0 || monthsOfLast12 === 0) return 'payments.notes.noRecentMonths';
+  if (contributionMonths < 24 && monthsOfLast12 === null) return 'payments.notes.assumedRecent';
+  return null;
+}
+
 /** Lists the notes that explain a missing payment or an assumption. */
 export function listEstimateNotes({ inputs, result }, t) {
   const notes = [];
+  const fallbackPayment = result.payments.findLast(isEarlierRuleSetUsed);
+  if (fallbackPayment) notes.push(t('payments.notes.earlierRules', { year: fallbackPayment.year }));
   if (result.missingYear !== null) notes.push(t('payments.notes.missingLeaveRules', { year: result.missingYear }));
 
-  if (inputs.employment === 'not_working') notes.push(t('payments.notes.notWorking'));
-  else if (inputs.contributionMonths === 0 || inputs.monthsOfLast12 === 0)
-    notes.push(t('payments.notes.noRecentMonths'));
-  else if (inputs.contributionMonths < 24 && inputs.monthsOfLast12 === null)
-    notes.push(t('payments.notes.assumedRecent'));
+  const contributionNote = getContributionNoteKey(inputs);
+  if (contributionNote) notes.push(t(contributionNote));
   return notes;
 }
 

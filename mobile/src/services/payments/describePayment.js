@@ -7,7 +7,7 @@ const DEADLINE_WARNING_DAYS = 60;
 const formatExactMoney = (amount, format) =>
   Number.isInteger(amount) ? format.money(amount) : `${format.number(amount, 2)}\u00a0₸`;
 
-/** Formats a date range, naming a shared month or year once: '17–24 марта'. */
+/** Formats a date range, naming a shared month once: '17–24 марта'. */
 function formatWindow({ from, to }, { format }) {
   if (from === to) return format.date(to);
   if (from.slice(0, 7) !== to.slice(0, 7)) return `${format.date(from)}\u00a0– ${format.date(to)}`;
@@ -24,7 +24,7 @@ function describeDeadline({ applyBy }, { t, format }, today) {
 export function describePayment(payment, locale, today) {
   const { t, format } = locale;
   const earlierRules = isEarlierRuleSetUsed(payment)
-    ? t('payments.earlierRules', { ruleYear: payment.ruleVersion.slice(0, 4), year: payment.year })
+    ? t('payments.earlierRules', { ruleYear: payment.ruleVersion.slice(0, 4) })
     : null;
 
   return {
