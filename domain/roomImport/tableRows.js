@@ -3,6 +3,7 @@ import { assertRowCount, createFileError } from './importFile.js';
 import { createIssue } from './importRow.js';
 import { parseTableRecord } from './tableRecord.js';
 
+const MAX_CELL_LENGTH = 1000;
 // People type a dash for "nothing here".
 const EMPTY_CELL = /^[-–—]?$/;
 // What a spreadsheet saves for a failed formula, such as '#ССЫЛКА!' or '#N/A'.
@@ -20,7 +21,7 @@ function buildRecord(columns, cells) {
   const record = {};
   for (const [index, column] of columns.entries()) {
     const text = cells[index]?.trim() ?? '';
-    if (column && !EMPTY_CELL.test(text)) record[column] = text;
+    if (column && !EMPTY_CELL.test(text)) record[column] = text.slice(0, MAX_CELL_LENGTH);
   }
   return record;
 }
@@ -29,6 +30,9 @@ function buildRecord(columns, cells) {
 function findRowError(columns, cells) {
   // An unquoted delimiter, such as a decimal comma in a comma-separated file, shifts the cells after it.
   if (cells.slice(columns.length).some((cell) => cell.trim())) return createIssue('row', 'extra_cells');
+
+  const hasLongCell = columns.some((column, index) => column && cells[index]?.trim().length > MAX_CELL_LENGTH);
+  if (hasLongCell) return createIssue('row', 'cell_too_long');
 
   const errorCell = cells.find((cell, index) => columns[index] && FORMULA_ERROR.test(cell));
   return errorCell ? createIssue('row', 'formula_error', errorCell) : undefined;

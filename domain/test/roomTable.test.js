@@ -89,6 +89,7 @@ describe('headers and values', () => {
     [{ name: 'м'.repeat(101) }, ['name: too_long']],
     [{ name: 'Уголок Нутрилон' }, ['name: has_promotion']],
     [{ address: '#ССЫЛКА!' }, ['row: formula_error']],
+    [{ amenities: 'столик, '.repeat(200) }, ['row: cell_too_long']],
     [{ lng: '' }, ['position: required']],
     [{ lat: '43.23.81' }, ['position: coordinate_unreadable']],
     [{ lat: '55.7558', lng: '37.6173' }, ['position: outside_kazakhstan']],

@@ -64,6 +64,12 @@ describe('CSV', () => {
     );
   });
 
+  test('ignores any number of trailing empty rows', () => {
+    const { rows } = parseContent(`${HEADER}Мега;43,2381;76,9452\n${';;\n'.repeat(30_000)}`);
+
+    assert.equal(rows.length, 1);
+  });
+
   test('reports unquoted decimal commas in a comma-separated row', () => {
     const [row] = parseContent('name,lat,lng\nМега,51,71,71,43\n').rows;
 
@@ -90,6 +96,7 @@ describe('unusable files', () => {
     ['a table without longitudes', 'Название;Широта\nМега;43,2381', 'coordinate_columns_missing'],
     ['two name columns', `Атауы;${HEADER}Мега;Мега;43,2381;76,9452`, 'column_repeated'],
     ['one row over the limit', HEADER + 'Мега;43,2;76,9\n'.repeat(MAX_IMPORT_ROWS + 1), 'too_many_rows'],
+    ['a row beyond the parsed range', `${HEADER}Алма;43,2;76,9${'\n'.repeat(30_000)}Мега;43,3;76,9`, 'too_many_rows'],
     ['truncated JSON', '{"type": "FeatureCollection", "features": [', 'not_geojson'],
     ['raw Overpass JSON', '{"version": 0.6, "elements": []}', 'not_geojson'],
   ];

@@ -3,7 +3,7 @@ import multer from 'multer';
 import * as z from 'zod';
 import { perHour } from '../http/rateLimit.js';
 import { findImportedKeys, findNearbyRooms, insertImportedRooms, lockImports } from './importQueries.js';
-import { parseImportFile } from './parseImportFile.js';
+import { parseInWorker } from './parseInWorker.js';
 
 const parseUpload = multer({ limits: { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 1 } }).single('file');
 
@@ -43,7 +43,7 @@ export const importRoutes = [
     ...uploadRoute,
     path: '/console/room-imports/preview',
     async handle({ db, request }) {
-      const file = parseImportFile(request.file.buffer);
+      const file = await parseInWorker(request.file.buffer);
       const rows = await classifyRows(db, file);
       return { ...file, rows: rows.map(({ key, ...row }) => row) };
     },
@@ -52,8 +52,8 @@ export const importRoutes = [
     ...uploadRoute,
     path: '/console/room-imports',
     body: z.object({ confirmedRows: rowNumberList }),
-    handle({ db, request, body, now }) {
-      const file = parseImportFile(request.file.buffer);
+    async handle({ db, request, body, now }) {
+      const file = await parseInWorker(request.file.buffer);
       const isSelected = ({ status, rowNumber }) =>
         status === 'new' || (status === 'duplicate' && body.confirmedRows.has(rowNumber));
 
