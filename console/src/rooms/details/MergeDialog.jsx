@@ -4,6 +4,7 @@ import { useTranslate } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 import ActionDialog from '../components/ActionDialog.jsx';
 import RoomStatusTag from '../components/RoomStatusTag.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 import { formatMetres, joinParts } from '../format.js';
 import { getRoomPath } from '../paths.js';
 import RoomPhoto from './RoomPhoto.jsx';
@@ -28,9 +29,9 @@ function RoomChoice({ room, isSelected }) {
         />
         <RoomStatusTag status={room.status} />
       </Stack>
-      <Typography variant="body2" color="textSecondary">
+      <SecondaryText>
         {joinParts(room.address, room.directions, translate('rooms.reviewCount', { smart_count: room.reviewCount }))}
-      </Typography>
+      </SecondaryText>
       {room.photoIds.length > 0 && (
         <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap' }}>
           {room.photoIds.map((id, index) => (

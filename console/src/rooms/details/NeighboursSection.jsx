@@ -1,11 +1,12 @@
 import { DUPLICATE_RADIUS_METRES } from '@botam/domain';
 import RoomIcon from '@mui/icons-material/PlaceRounded';
-import { Avatar, Button, List, ListItem, Stack, Typography } from '@mui/material';
+import { Avatar, Button, List, ListItem, Stack } from '@mui/material';
 import { useState } from 'react';
 import { useTranslate } from 'react-admin';
 import Tag from '../../components/Tag.jsx';
 import RoomLink from '../components/RoomLink.jsx';
 import RoomStatusTag from '../components/RoomStatusTag.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 import Section from '../components/Section.jsx';
 import { formatMetres, joinParts } from '../format.js';
 import MergeDialog from './MergeDialog.jsx';
@@ -26,9 +27,7 @@ function NeighbourItem({ neighbour, isMergeable, onMerge }) {
       )}
       <Stack spacing={0.25} sx={{ flex: '1 1 160px', alignItems: 'flex-start' }}>
         <RoomLink id={id} name={name} />
-        <Typography variant="body2" color="textSecondary">
-          {joinParts(formatMetres(distanceMetres), directions || address)}
-        </Typography>
+        <SecondaryText>{joinParts(formatMetres(distanceMetres), directions || address)}</SecondaryText>
         <Stack direction="row" spacing={0.5} sx={{ flexWrap: 'wrap' }}>
           <RoomStatusTag status={status} />
           {distanceMetres <= DUPLICATE_RADIUS_METRES && (
@@ -64,9 +63,8 @@ export default function NeighboursSection({ room }) {
           ))}
         </List>
       )}
-      <Typography variant="body2" color="textSecondary">
-        {translate(room.neighbours.length > 0 ? 'rooms.neighbours.hint' : 'rooms.neighbours.empty')}
-      </Typography>
+      {room.neighbours.length === 0 && <SecondaryText>{translate('rooms.neighbours.empty')}</SecondaryText>}
+      {!room.neighbours.every(isMergeable) && <SecondaryText>{translate('rooms.neighbours.hint')}</SecondaryText>}
       {mergeNeighbour && <MergeDialog room={room} neighbour={mergeNeighbour} onClose={() => setMergeNeighbour(null)} />}
     </Section>
   );

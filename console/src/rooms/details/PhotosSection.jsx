@@ -1,6 +1,7 @@
-import { Box, ButtonBase, Typography } from '@mui/material';
+import { Box, ButtonBase } from '@mui/material';
 import { useState } from 'react';
 import { useTranslate } from 'react-admin';
+import SecondaryText from '../components/SecondaryText.jsx';
 import Section from '../components/Section.jsx';
 import PhotoDialog from './PhotoDialog.jsx';
 import RoomPhoto from './RoomPhoto.jsx';
@@ -21,9 +22,7 @@ export default function PhotosSection({ photoIds }) {
           ))}
         </Box>
       )}
-      <Typography variant="body2" color="textSecondary">
-        {translate(photoIds.length > 0 ? 'rooms.photos.hint' : 'rooms.photos.empty')}
-      </Typography>
+      <SecondaryText>{translate(photoIds.length > 0 ? 'rooms.photos.hint' : 'rooms.photos.empty')}</SecondaryText>
       {openIndex >= 0 && <PhotoDialog id={openId} index={openIndex} onClose={() => setOpenId(null)} />}
     </Section>
   );

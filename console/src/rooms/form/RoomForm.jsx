@@ -20,7 +20,7 @@ export default function RoomForm({ room }) {
 
   return (
     <Card>
-      <Stack component="form" noValidate onSubmit={handleSubmit} spacing={2.5} sx={{ p: 2.5, pt: 3 }}>
+      <Stack component="form" noValidate onSubmit={handleSubmit} spacing={3} sx={{ p: 2.5, pt: 3 }}>
         <FormTextField control={control} name="name" />
         <Stack direction={{ sm: 'row' }} spacing={2.5}>
           <FormTextField control={control} name="placeType" options={buildOptions(PLACE_TYPES, 'placeTypes')} />

@@ -4,6 +4,7 @@ import { Alert, Box, Button, Card, Stack, Typography } from '@mui/material';
 import { useRef } from 'react';
 import { useTranslate } from 'react-admin';
 import IconBadge from '../../components/IconBadge.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 
 const LIMITS = { megabytes: MAX_IMPORT_MEGABYTES, rowCount: MAX_IMPORT_ROWS };
 
@@ -44,9 +45,7 @@ export default function FilePicker({ fileName, error, isPrimary, onSelect }) {
           <Typography variant="h3" component="h2">
             {fileName ?? translate('roomImport.prompt')}
           </Typography>
-          <Typography variant="body2" color="textSecondary">
-            {translate('roomImport.limits', LIMITS)}
-          </Typography>
+          <SecondaryText>{translate('roomImport.limits', LIMITS)}</SecondaryText>
         </Box>
         <input ref={inputRef} type="file" accept=".csv,.tsv,.txt,.geojson,.json" hidden onChange={handleChange} />
         <Button variant={isPrimary ? 'contained' : 'outlined'} onClick={() => inputRef.current.click()}>

@@ -4,6 +4,7 @@ import ExternalLinkIcon from '@mui/icons-material/OpenInNewRounded';
 import { Button, Stack, Typography } from '@mui/material';
 import { downloadCSV, useLocaleState, useTranslate } from 'react-admin';
 import Columns from '../components/Columns.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 import Section from '../components/Section.jsx';
 
 const OVERPASS_QUERY = `[out:json][timeout:120];
@@ -27,9 +28,7 @@ function Instructions({ source, children }) {
           </Typography>
         ))}
       </Stack>
-      <Typography variant="body2" color="textSecondary">
-        {translate(`roomImport.${source}.note`)}
-      </Typography>
+      <SecondaryText>{translate(`roomImport.${source}.note`)}</SecondaryText>
       <div>{children}</div>
     </Section>
   );

@@ -1,8 +1,8 @@
 import { districtLabel } from '@botam/domain';
 import { formatHoursText } from '@botam/domain/roomImport/index.js';
-import { Typography } from '@mui/material';
 import { useLocaleState, useTranslate } from 'react-admin';
 import MapLink from '../components/MapLink.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 import { joinParts } from '../format.js';
 
 /** Shows every field of an import row as it will be stored. */
@@ -14,7 +14,7 @@ export default function PreviewRoom({ row: { name, room, isDistrictEstimated } }
     <>
       <strong>{name || translate('roomImport.unnamed')}</strong>
       {room && (
-        <Typography component="div" variant="body2" color="textSecondary">
+        <SecondaryText>
           <div>
             {districtLabel(room.districtId, language)}{' '}
             {isDistrictEstimated && translate('roomImport.districtEstimated')}
@@ -29,7 +29,7 @@ export default function PreviewRoom({ row: { name, room, isDistrictEstimated } }
               ...room.amenities.map((amenity) => translate(`rooms.fields.${amenity}`)),
             )}
           </div>
-        </Typography>
+        </SecondaryText>
       )}
     </>
   );

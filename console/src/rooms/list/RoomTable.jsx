@@ -1,8 +1,9 @@
 import { districtLabel } from '@botam/domain';
-import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow, Typography } from '@mui/material';
+import { Table, TableBody, TableCell, TableContainer, TableHead, TableRow } from '@mui/material';
 import { useLocaleState, useTranslate } from 'react-admin';
 import RoomLink from '../components/RoomLink.jsx';
 import RoomStatusTag from '../components/RoomStatusTag.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 import { formatDate, formatRating, joinParts } from '../format.js';
 
 const COLUMNS = ['name', 'districtId', 'status', 'rating', 'createdAt'];
@@ -26,9 +27,9 @@ export default function RoomTable({ rooms }) {
             <TableRow key={room.id}>
               <TableCell sx={{ py: 1.25 }}>
                 <RoomLink id={room.id} name={room.name} />
-                <Typography variant="body2" color="textSecondary">
+                <SecondaryText>
                   {joinParts(translate(`rooms.placeTypes.${room.placeType}`), room.address)}
-                </Typography>
+                </SecondaryText>
               </TableCell>
               <TableCell>{districtLabel(room.districtId, language)}</TableCell>
               <TableCell>
@@ -37,9 +38,7 @@ export default function RoomTable({ rooms }) {
               <TableCell>{room.rating ? `${formatRating(room.rating)}\u00a0(${room.reviewCount})` : '—'}</TableCell>
               <TableCell>
                 {formatDate(room.createdAt)}
-                <Typography variant="body2" color="textSecondary">
-                  {translate(`rooms.sources.${room.source}`)}
-                </Typography>
+                <SecondaryText>{translate(`rooms.sources.${room.source}`)}</SecondaryText>
               </TableCell>
             </TableRow>
           ))}

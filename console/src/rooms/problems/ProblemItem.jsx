@@ -4,6 +4,7 @@ import { useNotify, useTranslate } from 'react-admin';
 import { api } from '../../api/client.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import Tag from '../../components/Tag.jsx';
+import SecondaryText from '../components/SecondaryText.jsx';
 import { formatDate } from '../format.js';
 
 /** `children` are shown above the problem's reason. */
@@ -23,9 +24,7 @@ export default function ProblemItem({ problem, children, ...listItemProps }) {
         {children}
         <Stack direction="row" spacing={1} sx={{ alignItems: 'center', flexWrap: 'wrap' }}>
           <Tag color={isOpen ? 'warning' : 'neutral'} label={translate(`roomProblems.reasons.${problem.reason}`)} />
-          <Typography variant="body2" color="textSecondary">
-            {formatDate(problem.createdAt)}
-          </Typography>
+          <SecondaryText>{formatDate(problem.createdAt)}</SecondaryText>
         </Stack>
         {problem.note && <Typography sx={{ overflowWrap: 'anywhere' }}>{problem.note}</Typography>}
       </Stack>
