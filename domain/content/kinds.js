@@ -46,3 +46,10 @@ export function isFieldLocked(kind, status, field) {
   if (status === 'draft') return false;
   return isImmutable || (hasFixedKey && keyFields.includes(field));
 }
+
+/** Returns the length limit of the bilingual text at `path`, such as 'title' or 'items.3', or Infinity for none. */
+export function getMaxTextLength(kind, path) {
+  const fieldSchema = CONTENT_KINDS[kind].schema.shape[path.split('.')[0]];
+  if (!fieldSchema) return Infinity;
+  return (fieldSchema.element ?? fieldSchema).shape.ru.maxLength;
+}

@@ -17,6 +17,14 @@ async function signIn(browser, { inbox }, email) {
   await browser.button('Войти').click();
 }
 
+test('the page is served with a policy that allows only its own origin and a new nonce', async ({ system }) => {
+  const fetchPolicy = async () => (await fetch(`${system.url}/console/`)).headers.get('Content-Security-Policy');
+  const policy = await fetchPolicy();
+  expect(policy).toMatch(/^default-src 'none';script-src 'self';style-src 'self' 'nonce-/);
+  expect(policy).not.toMatch(/unsafe-|https?:|\*/);
+  expect(await fetchPolicy()).not.toBe(policy);
+});
+
 test('sign-in tells a moderator that the console is for editors', async ({ system, openConsole }) => {
   const { email } = await system.person({ role: 'moderator' });
   const browser = await openConsole();
@@ -114,4 +122,22 @@ test('the toolbar formats the selection and the preview renders it', async ({ sy
   await expect(text).toHaveValue('- **Пейте** воду\n- Гуляйте');
   const preview = browser.page.getByRole('region', { name: 'На телефоне' });
   await expect(preview.getByRole('listitem')).toHaveText(['Пейте воду', 'Гуляйте']);
+});
+
+test('a save without a connection reports the failure and keeps the text', async ({ system, openConsole }) => {
+  const { browser } = await openCardEditor({ system, openConsole });
+  await browser.field(ACTION).fill('Несохранённый текст');
+  await browser.page.context().setOffline(true);
+  await browser.button('Сохранить черновик').click();
+
+  await expect(browser.text('Нет связи')).toBeVisible();
+  await expect(browser.field(ACTION)).toHaveValue('Несохранённый текст');
+});
+
+test('the home page links to the unsigned recipes only', async ({ system, openConsole }) => {
+  const editor = await system.person({ role: 'editor' });
+  await saveContentItem(editor, await findContentItem(editor, 'recipes', 'плов'), { minutes: 75 });
+  const browser = await openConsole({ person: editor });
+  await browser.link('Открыть рецепты').click();
+  await expect(browser.page.getByRole('table').getByRole('link')).toHaveText([/плов/]);
 });

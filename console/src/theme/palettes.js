@@ -13,7 +13,7 @@ function createPalette(mode, { gradient, card, line, outline, text, muted, onPri
     neutral: createColor([muted, line]),
     text: { primary: text, secondary: muted },
     background: { default: gradient[1], paper: card, gradient: `linear-gradient(150deg, ${gradient.join(', ')})` },
-    action: { active: muted },
+    action: { active: muted, hoverOpacity: 0.04, selectedOpacity: 0.06 },
     divider: line,
     outline,
   };

@@ -54,6 +54,7 @@ const createThemeOptions = (palette) => ({
         root: { flexGrow: 1, paddingInline: 12, '&.Mui-selected': { backgroundColor: palette.primary.tint } },
       },
     },
+    MuiToggleButtonGroup: { styleOverrides: { root: { backgroundColor: palette.background.paper } } },
     RaNotification: {
       defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'right' }, autoHideDuration: 6000 },
     },

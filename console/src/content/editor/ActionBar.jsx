@@ -55,7 +55,7 @@ export default function ActionBar({ item, editor }) {
 const styles = {
   bar: {
     position: 'sticky',
-    bottom: 12,
+    bottom: 0,
     zIndex: 2,
     px: 2.5,
     py: 1.5,
@@ -64,6 +64,8 @@ const styles = {
     justifyContent: 'flex-end',
     border: 1,
     borderColor: 'divider',
-    boxShadow: 4,
+    borderEndStartRadius: 0,
+    borderEndEndRadius: 0,
+    boxShadow: 8,
   },
 };

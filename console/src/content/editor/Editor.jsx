@@ -1,5 +1,5 @@
 import { Box, Stack } from '@mui/material';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { RecordContextProvider, Title, useLocaleState, useResourceContext, useTranslate } from 'react-admin';
 import { FormProvider } from 'react-hook-form';
 import Fields from '../fields/Fields.jsx';
@@ -18,10 +18,15 @@ export default function Editor({ route, item }) {
   const kind = useResourceContext();
   const translate = useTranslate();
   const [language] = useLocaleState();
+  const [previewLanguage, setPreviewLanguage] = useState(language);
   const editor = useEditorForm({ kind, route, item });
   // Only the stored data has a recipe's sign-off.
   const previewData = useDeferredValue(item.id && !editor.hasChanges ? editor.base.data : editor.data);
   const title = item.id ? getItemTitle(translate, language, kind, item.data) : translate(`resources.${kind}.create`);
+
+  function handleFieldFocus({ target }) {
+    if (target.lang) setPreviewLanguage(target.lang);
+  }
 
   return (
     <RecordContextProvider value={item}>
@@ -33,12 +38,12 @@ export default function Editor({ route, item }) {
           {kind === 'recipes' && <SignOffPanel item={item} editor={editor} />}
           {kind === 'rule-sets' && item.status !== 'draft' && <RuleSetPanel item={item} />}
           <FormProvider {...editor.form}>
-            <Fields />
+            <div onFocus={handleFieldFocus}><Fields /></div>
           </FormProvider>
           <ActionBar item={item} editor={editor} />
         </Stack>
         <Box sx={{ position: 'sticky', top: 16 }}>
-          {kind === 'rule-sets' ? <RuleSetComparison data={previewData} /> : <PhonePreview data={previewData} />}
+          {kind === 'rule-sets' ? <RuleSetComparison data={previewData} /> : <PhonePreview data={previewData} language={previewLanguage} onLanguageChange={setPreviewLanguage} />}
         </Box>
       </Box>
     </RecordContextProvider>

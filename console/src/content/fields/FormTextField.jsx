@@ -24,4 +24,4 @@ export default function FormTextField({ name, hint, unit, errorText, isFlagged =
   );
 }
 
-const styles = { locked: { bgcolor: 'action.hover', '& fieldset': { borderColor: 'divider' } } };
+const styles = { locked: { color: 'text.secondary', '& fieldset': { borderStyle: 'dashed' } } };

@@ -1,11 +1,14 @@
-import { findFormulaPromotion } from '@botam/domain';
+import { findFormulaPromotion, getMaxTextLength } from '@botam/domain';
 import { Box } from '@mui/material';
 import { useRef } from 'react';
-import { useTranslate } from 'react-admin';
+import { useResourceContext, useTranslate } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import FormTextField from './FormTextField.jsx';
 import MarkdownToolbar from './MarkdownToolbar.jsx';
 import PromotionMatch from './PromotionMatch.jsx';
+
+// The character counter appears at this fraction of the limit.
+const COUNTER_THRESHOLD = 0.9;
 
 /** One language of the bilingual form value `name`, with the content check's matches below it. */
 export default function LanguageInput({ name, language, label, isMarkdown }) {
@@ -15,6 +18,8 @@ export default function LanguageInput({ name, language, label, isMarkdown }) {
   const fullLabel = translate(`editor.inLanguage.${language}`, { label });
   const text = useWatch({ name: path }) ?? '';
   const matches = findFormulaPromotion(text);
+  const maxLength = getMaxTextLength(useResourceContext(), name);
+  const isNearLimit = text.length >= maxLength * COUNTER_THRESHOLD;
 
   function selectMatch(match) {
     inputRef.current.focus();
@@ -29,6 +34,7 @@ export default function LanguageInput({ name, language, label, isMarkdown }) {
         label={fullLabel}
         minRows={isMarkdown ? 5 : 1}
         maxRows={20}
+        hint={isNearLimit && translate('editor.characterCount', { count: text.trim().length, maxLength })}
         isFlagged={matches.length > 0}
         inputRef={inputRef}
         htmlInput={{ lang: language }}

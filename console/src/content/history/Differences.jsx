@@ -2,15 +2,28 @@ import { Stack, Typography } from '@mui/material';
 import { useResourceContext, useTranslate } from 'react-admin';
 import Mark from '../../components/Mark.jsx';
 import { formatFieldValue, getFieldLabel } from '../labels.js';
-import { splitChange } from './splitChange.js';
+import { diffWords } from './diffWords.js';
 
 const CONTEXT_LENGTH = 80;
+
+function DiffPart({ removed, added, common }) {
+  const isLong = common.length > 3 * CONTEXT_LENGTH;
+
+  return (
+    <>
+      {removed && <Mark component="del" color="error">{removed}</Mark>}
+      {removed && added && ' '}
+      {added && <Mark component="ins" color="success">{added}</Mark>}
+      {isLong ? `${common.slice(0, CONTEXT_LENGTH)} […] ${common.slice(-CONTEXT_LENGTH)}` : common}
+    </>
+  );
+}
 
 function Difference({ field, before, after }) {
   const kind = useResourceContext();
   const translate = useTranslate();
   const formatValue = (value) => formatFieldValue(translate, kind, field, value);
-  const { prefix, removed, added, suffix } = splitChange(formatValue(before), formatValue(after));
+  const parts = diffWords(formatValue(before), formatValue(after));
 
   return (
     <div>
@@ -18,17 +31,9 @@ function Difference({ field, before, after }) {
         {getFieldLabel(translate, kind, field)}
       </Typography>
       <Typography component="dd" sx={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
-        {prefix.length > CONTEXT_LENGTH && '…'}
-        {prefix.slice(-CONTEXT_LENGTH)}
-        <Mark component="del" color="error">
-          {removed}
-        </Mark>
-        {removed && added && ' '}
-        <Mark component="ins" color="success">
-          {added}
-        </Mark>
-        {suffix.slice(0, CONTEXT_LENGTH)}
-        {suffix.length > CONTEXT_LENGTH && '…'}
+        {parts.map((part, index) => (
+          <DiffPart key={index} {...part} />
+        ))}
       </Typography>
     </div>
   );

@@ -4,7 +4,7 @@ import ReactMarkdown from 'react-markdown';
 
 const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 // The elements that the app's Markdown component renders. Any other is shown as plain text.
-const ALLOWED_ELEMENTS = [...HEADINGS, 'p', 'br', 'ul', 'ol', 'li', 'strong', 'a'];
+const ALLOWED_ELEMENTS = [...HEADINGS, 'p', 'br', 'ul', 'ol', 'li', 'blockquote', 'strong', 'a'];
 
 function Heading({ children }) {
   return (
@@ -41,6 +41,7 @@ const styles = {
   root: {
     '& p, & ul, & ol': { m: 0 },
     '& ul, & ol': { pl: 2.5 },
+    '& blockquote': { m: 0, pl: 1.5, borderLeft: 3, borderColor: 'secondary.main' },
     '& li + li': { mt: 1 },
     '& li::marker': { color: 'secondary.main', fontWeight: 700 },
   },

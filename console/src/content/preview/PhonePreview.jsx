@@ -1,6 +1,6 @@
 import { Stack, Typography } from '@mui/material';
-import { memo, useMemo, useState } from 'react';
-import { I18nContext, useLocaleState, useResourceContext, useTranslate } from 'react-admin';
+import { memo, useMemo } from 'react';
+import { I18nContext, useResourceContext, useTranslate } from 'react-admin';
 import LanguageToggle from '../../components/LanguageToggle.jsx';
 import { createI18nProvider } from '../../i18n/createI18nProvider.js';
 import ArticlePreview from './ArticlePreview.jsx';
@@ -20,11 +20,9 @@ const PREVIEWS = {
 };
 
 /** Renders a draft on a 360-point screen, in a language that is independent of the console's. */
-function PhonePreview({ data }) {
+function PhonePreview({ data, language, onLanguageChange }) {
   const Preview = PREVIEWS[useResourceContext()];
   const translate = useTranslate();
-  const [consoleLanguage] = useLocaleState();
-  const [language, setLanguage] = useState(consoleLanguage);
   const i18nProvider = useMemo(() => createI18nProvider(language), [language]);
 
   return (
@@ -33,7 +31,7 @@ function PhonePreview({ data }) {
         <Typography variant="h3" component="h2">
           {translate('preview.title')}
         </Typography>
-        <LanguageToggle label={translate('preview.language')} value={language} onChange={setLanguage} />
+        <LanguageToggle label={translate('preview.language')} value={language} onChange={onLanguageChange} />
       </Stack>
       <Stack component="section" aria-label={translate('preview.title')} tabIndex={0} sx={styles.phone}>
         <Stack spacing={1.5} lang={language}>

@@ -31,6 +31,7 @@ export default {
       published: '%{version}-нұсқа. Аналар осыны көреді.',
       withdrawn: '%{version}-нұсқа. Аналарға көрінбейді.',
     },
+    characterCount: 'Таңба саны: %{count} / %{maxLength}',
     allSaved: 'Бәрі сақталған',
     save: 'Жобаны сақтау',
     publish: 'Жариялау',
