@@ -9,6 +9,10 @@ export function getLiveStatus(lastReport, serverNow) {
   return lastReport.value;
 }
 
+/** Returns the live status of an approved room, and the `status` of any other. */
+export const getDisplayStatus = ({ status, lastReport }, serverNow) =>
+  status === 'approved' ? getLiveStatus(lastReport, serverNow) : status;
+
 /** Returns the later of two reports, either of which may be null. Socket events and replies arrive in any order. */
 export function getLatestReport(current, incoming) {
   if (!current || !incoming) return current ?? incoming ?? null;
@@ -17,6 +21,6 @@ export function getLatestReport(current, incoming) {
 
 /** Returns the whole seconds until a user who reported at `reportedAt` may report on that room again, or 0. */
 export function getStatusCooldownSeconds(reportedAt, now) {
-  const remainingMs = STATUS_COOLDOWN_MS - (now - new Date(reportedAt));
-  return Math.max(0, Math.ceil(remainingMs / 1000));
+  const elapsedMs = Math.max(0, now - new Date(reportedAt));
+  return Math.max(0, Math.ceil((STATUS_COOLDOWN_MS - elapsedMs) / 1000));
 }

@@ -1,5 +1,5 @@
 import { metresBetween } from '../places/distance.js';
-import { DISTRICTS, findDistrict } from '../places/districts.js';
+import { DISTRICTS, findDistrict, OTHER_DISTRICT, suggestDistricts } from '../places/districts.js';
 import { isOpenAt } from './openingState.js';
 import { DUPLICATE_RADIUS_METRES } from './schemas.js';
 
@@ -33,3 +33,12 @@ export function listCityDistrictIds(districtId) {
     .sort((a, b) => metresBetween(centre, a.centre) - metresBetween(centre, b.centre))
     .map(({ id }) => id);
 }
+
+/** Returns `rooms`, followed by those of `otherRooms` that it does not contain. */
+export function mergeRoomLists(rooms, otherRooms) {
+  const ids = new Set(rooms.map(({ id }) => id));
+  return [...rooms, ...otherRooms.filter(({ id }) => !ids.has(id))];
+}
+
+/** Returns the districts that the author of a room at `position` chooses from. */
+export const listRoomDistricts = (position) => [...new Set([...suggestDistricts(position), OTHER_DISTRICT])];

@@ -1,1 +1,13 @@
-export const roomServices = {};
+import { Linking } from 'react-native';
+import { config } from '../../src/config/index.js';
+import GoogleRoomMap from './GoogleRoomMap.js';
+import { photoPicker } from './photoPicker.js';
+import { photoStore } from './photoStore.js';
+
+export const roomServices = {
+  // The Google Maps SDK crashes the app when a map view is created without an API key.
+  RoomMap: config.hasMapKey ? GoogleRoomMap : null,
+  photoPicker,
+  photoStore,
+  openSettings: () => Linking.openSettings(),
+};

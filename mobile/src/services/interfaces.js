@@ -10,6 +10,15 @@
  * - `documents.sharePdf({ html, fileName })`.
  * - `DatePicker`, a component of `{ value, min, max, onPick, onDismiss }` on 'YYYY-MM-DD' dates.
  * - `RefreshControl`, as React Native's.
+ * - `RoomMap`, or null in a build without a map key: a component that fills its parent. It moves to `camera`
+ *   (`{ centre, spanDegrees }`) whenever that object changes, and draws `userPosition` and `pins`
+ *   (`{ id, lat, lng, label, tone, icon }`). Optional: `onPinPress(id)`, `onPress(position)`,
+ *   `onCentreChange(position)`, and `onLoad()` once its tiles are drawn.
+ * - `photoPicker.takePhoto()`, `selectPhotos(maxCount)` and `recoverPhotos()` resolve to temporary URIs. The first
+ *   rejects with 'camera_denied'. The last returns a result that arrived after the system had killed the app.
+ * - `photoStore.savePhoto(uri)` keeps a shrunk, durable copy and resolves to its key, for `getPhotoUri(key)`,
+ *   `getUploadPart(key)` (a FormData value, or null when the copy is missing) and `removePhoto(key)`.
+ * - `openSettings()` opens the app's permissions in the system settings.
  * - `push` and `crashReports`, made with the two functions below.
  *
  * A permission is 'granted', 'denied' or 'undetermined'.

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { isAuthorBlocked } from '../club/visibility.js';
 
 const OWN_REVIEW_LIMIT = 500;
 
@@ -9,7 +10,7 @@ export const listRoomReviews = (db, { roomId, user, after, limit }) =>
   db.all(sql`
     select ${REVIEW_COLUMNS}, u.display_name as "authorName", coalesce(u.id = ${user?.id ?? null}, false) as "isOwn"
     from reviews v left join users u on u.id = v.user_id
-    where v.room_id = ${roomId} and not v.hidden
+    where v.room_id = ${roomId} and not v.hidden and not ${isAuthorBlocked(user?.id ?? null, sql`v.user_id`)}
       ${after ? sql`and (v.created_at, v.id) < (${after.createdAt}, ${after.id})` : empty}
     order by v.created_at desc, v.id desc
     limit ${limit}`);

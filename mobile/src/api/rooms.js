@@ -1,0 +1,31 @@
+import { roundPosition } from '@botam/domain';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** `search` is `{ districtId }` or `{ lat, lng }`. A position is rounded here, so no caller can send an exact one. */
+export const getRooms = (http, search) => http.get('/rooms', search.districtId ? search : roundPosition(search));
+
+export const getRoom = (http, id) => http.get(`/rooms/${encodeURIComponent(id)}`);
+export const getOwnRooms = (http) => http.get('/me/rooms');
+export const postRoom = (http, room) => http.post('/rooms', room);
+export const deleteRoom = (http, id) => http.delete(`/rooms/${id}`);
+
+export const postRoomStatus = (http, roomId, report) => http.post(`/rooms/${roomId}/status`, report);
+
+export const getReviews = (http, roomId, cursor) => http.get(`/rooms/${roomId}/reviews`, { cursor });
+export const getOwnReviews = (http) => http.get('/me/reviews');
+export const postReview = (http, roomId, review) => http.post(`/rooms/${roomId}/reviews`, review);
+export const deleteReview = (http, roomId) => http.delete(`/rooms/${roomId}/reviews/mine`);
+
+export function postPhoto(http, roomId, part) {
+  const form = new FormData();
+  form.append('photo', part);
+  // axios otherwise defaults to a URL-encoded content type, which Android refuses for a multipart body.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return http.post(`/rooms/${roomId}/photos`, form, { headers, timeout: UPLOAD_TIMEOUT_MS });
+}
+
+export const deletePhoto = (http, id) => http.delete(`/photos/${id}`);
+
+/** `size` is 'thumbnail' or 'full'. */
+export const getPhotoUrl = (apiUrl, id, size) => `${apiUrl}/api/photos/${id}/${size}`;

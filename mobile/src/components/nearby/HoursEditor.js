@@ -1,0 +1,26 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Card from '../Card.js';
+import ChipField from './ChipField.js';
+import PeriodFields from './PeriodFields.js';
+
+const MODES = ['weekly', 'always', 'unknown'];
+
+/** Edits the form's `hours` (see `hoursEditorField`). */
+export default function HoursEditor({ form }) {
+  const { t } = useTranslation();
+  const mode = useWatch({ control: form.control, name: 'hours.mode' });
+
+  return (
+    <Card title={t('hours.title')}>
+      <ChipField
+        control={form.control}
+        name="hours.mode"
+        label={t('hours.title')}
+        values={MODES}
+        getLabel={(value) => t(`hours.${value}`)}
+      />
+      {mode === 'weekly' && <PeriodFields form={form} />}
+    </Card>
+  );
+}

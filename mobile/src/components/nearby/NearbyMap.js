@@ -1,0 +1,101 @@
+import { filterRooms, getDisplayStatus, mergeRoomLists, roundPosition, sortRoomsByDistance } from '@botam/domain';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
+import { GUTTER } from '../../constants/theme.js';
+import { useRoomSearch } from '../../hooks/useRoomQueries.js';
+import { ROOM_LISTS_KEY } from '../../store/roomCache.js';
+import Button from '../Button.js';
+import IconButton from '../IconButton.js';
+import Note from '../Note.js';
+import SyncNote from '../SyncNote.js';
+import LiveRooms from './LiveRooms.js';
+import { createCamera, NEIGHBOURHOOD_SPAN_DEGREES } from './mapCamera.js';
+import MapFrame from './MapFrame.js';
+import RoomSheet from './RoomSheet.js';
+
+const MAX_PIN_COUNT = 100;
+
+/** Shows the rooms of `nearby` (see `useNearbyRooms`), and loads more around the centre when the map is moved. */
+export default function NearbyMap({ nearby, filters, addAction, onShowList, onOpenRoom }) {
+  const { t } = useTranslation();
+  const { now, position, districtId } = nearby;
+  const createHomeCamera = () => createCamera({ position, districtId, spanDegrees: NEIGHBOURHOOD_SPAN_DEGREES });
+  const [camera, setCamera] = useState(createHomeCamera);
+  const [centre, setCentre] = useState(null);
+  const [selectedRoomId, setSelectedRoomId] = useState(null);
+
+  const areaQuery = useRoomSearch(centre, { placeholderData: keepPreviousData });
+  const knownRooms = mergeRoomLists(nearby.rooms, areaQuery.data?.items ?? []);
+  const matchingRooms = filterRooms(knownRooms, filters, now);
+  const rooms = sortRoomsByDistance(matchingRooms, centre ?? camera.centre).slice(0, MAX_PIN_COUNT);
+  const selectedRoom = knownRooms.find(({ id }) => id === selectedRoomId);
+
+  // A stable order keeps React from moving native markers, which removes and re-adds them.
+  const pins = rooms
+    .map((room) => {
+      const status = getDisplayStatus(room, now);
+      const label = `${room.name}, ${t(`room.statuses.${status}`)}`;
+      return { id: room.id, lat: room.lat, lng: room.lng, label, ...ROOM_STATUS_STYLES[status] };
+    })
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+
+  function handleOpenRoom() {
+    setSelectedRoomId(null);
+    onOpenRoom(selectedRoom.id);
+  }
+
+  return (
+    <View style={styles.container}>
+      <LiveRooms rooms={rooms} queryKeys={[ROOM_LISTS_KEY]} />
+      <MapFrame
+        camera={camera}
+        pins={pins}
+        userPosition={position}
+        onPinPress={setSelectedRoomId}
+        onCentreChange={(mapCentre) => setCentre(roundPosition(mapCentre))}
+        failureNote={<Note text={t('nearby.mapFailed')} action={t('nearby.showList')} onPress={onShowList} />}
+        notes={
+          <>
+            <SyncNote />
+            {nearby.query.data && rooms.length === 0 && (
+              <Note text={t(knownRooms.length > 0 ? 'nearby.noMatches' : 'nearby.emptyTitle')} />
+            )}
+          </>
+        }
+      />
+      <View style={styles.controls}>
+        {position && (
+          <IconButton
+            icon="crosshairs-gps"
+            tone="primary"
+            fill="primaryTint"
+            label={t('nearby.recentre')}
+            onPress={() => setCamera(createHomeCamera())}
+          />
+        )}
+        <Button {...addAction} style={styles.addButton} />
+      </View>
+      {selectedRoom && (
+        <RoomSheet room={selectedRoom} now={now} onOpen={handleOpenRoom} onDismiss={() => setSelectedRoomId(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginTop: 4 },
+  // The bottom offset keeps Google's logo visible, as the Maps terms require.
+  controls: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    bottom: 36,
+    alignItems: 'flex-end',
+    gap: 12,
+    pointerEvents: 'box-none',
+  },
+  addButton: { maxWidth: '100%', borderRadius: 16 },
+});

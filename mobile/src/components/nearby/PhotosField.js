@@ -1,0 +1,58 @@
+import { MAX_ROOM_PHOTOS } from '@botam/domain';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCore } from '../../context/CoreContext.js';
+import AppText from '../AppText.js';
+import Card from '../Card.js';
+import IconButton from '../IconButton.js';
+import AddPhotoButton from './AddPhotoButton.js';
+import StoredPhoto from './StoredPhoto.js';
+
+export default function PhotosField({ form }) {
+  const { t } = useTranslation();
+  const { services, reportFault } = useCore();
+  const { field } = useController({ control: form.control, name: 'photoKeys' });
+  const photoKeys = field.value;
+
+  function handleRemove(photoKey) {
+    field.onChange(photoKeys.filter((key) => key !== photoKey));
+    services.photoStore.removePhoto(photoKey).catch(reportFault);
+  }
+
+  return (
+    <Card title={t('photos.title')}>
+      {photoKeys.length === 0 ? (
+        <AppText tone="muted">{t('photos.formHint')}</AppText>
+      ) : (
+        <View style={styles.photos}>
+          {photoKeys.map((photoKey, index) => (
+            <View key={photoKey}>
+              <StoredPhoto
+                photoKey={photoKey}
+                label={t('photos.label', { number: index + 1, total: photoKeys.length })}
+              />
+              <IconButton
+                icon="close"
+                fill="card"
+                label={t('photos.remove', { number: index + 1 })}
+                onPress={() => handleRemove(photoKey)}
+                style={styles.remove}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      <AddPhotoButton
+        targetId="new-room"
+        maxCount={MAX_ROOM_PHOTOS - photoKeys.length}
+        onPhoto={(photoKey) => field.onChange([...form.getValues('photoKeys'), photoKey])}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  remove: { position: 'absolute', top: -12, right: -12 },
+});

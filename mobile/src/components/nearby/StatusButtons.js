@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import ButtonRow from '../ButtonRow.js';
+
+export default function StatusButtons({ onReport }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <AppText variant="caption" tone="muted" centered maxFontSizeMultiplier={1.3}>
+        {t('room.reportPrompt')}
+      </AppText>
+      <ButtonRow>
+        {['free', 'occupied'].map((value) => (
+          <Button
+            key={value}
+            {...ROOM_STATUS_STYLES[value]}
+            label={t(`room.statuses.${value}`)}
+            spokenLabel={t(`room.reportStatus.${value}`)}
+            onPress={() => onReport(value)}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { getOwnRooms, getRoom, getRooms } from '../api/rooms.js';
+import { useServices } from '../context/CoreContext.js';
+import { findListedRoom, mergeCachedReports, ROOM_DETAILS_KEY, ROOM_LISTS_KEY } from '../store/roomCache.js';
+import { useAccount } from './useAccount.js';
+import { useOutboxEntries } from './useOutbox.js';
+import { useShared } from './useShared.js';
+
+const getClockOffsetMs = (serverTime, clock) => new Date(serverTime) - clock.now();
+
+/** Queries `{ items, isByDistrict, clockOffsetMs }` for `search` (see `getRooms`). Disabled when `search` is null. */
+export function useRoomSearch(search, options) {
+  const { clock } = useServices();
+  const { cache } = useAccount();
+
+  async function loadRooms(http) {
+    const { items, serverTime } = await getRooms(http, search);
+    return {
+      items: mergeCachedReports(cache, items),
+      isByDistrict: Boolean(search.districtId),
+      clockOffsetMs: getClockOffsetMs(serverTime, clock),
+    };
+  }
+
+  // A key that contains a position must not reach the disk.
+  const meta = { stored: Boolean(search?.districtId) };
+  return useShared([...ROOM_LISTS_KEY, search], loadRooms, { enabled: search !== null, meta, ...options });
+}
+
+/** Queries `{ room, clockOffsetMs }`. Until it loads, and offline, `data` comes from a cached list. */
+export function useRoom(roomId) {
+  const { clock } = useServices();
+  const { cache } = useAccount();
+  const { data, error, refetch } = useShared([...ROOM_DETAILS_KEY, roomId], async (http) => {
+    const { room, serverTime } = await getRoom(http, roomId);
+    return { room: mergeCachedReports(cache, [room])[0], clockOffsetMs: getClockOffsetMs(serverTime, clock) };
+  });
+  return { data: data ?? findListedRoom(cache, roomId), error, refetch };
+}
+
+/** Returns the rooms that the user added, without those whose deletion is queued. */
+export function useOwnRooms() {
+  const { isGuest } = useAccount();
+  const query = useShared([...ROOM_LISTS_KEY, 'own'], getOwnRooms, { enabled: !isGuest });
+  const deletions = useOutboxEntries(({ kind, state }) => kind === 'roomDeletion' && state !== 'failed');
+  const rooms = (query.data?.items ?? []).filter(({ id }) => !deletions.some(({ payload }) => payload.roomId === id));
+  return { query, rooms };
+}
+
+/** Returns the outbox entries of `kinds` for one room, oldest first. */
+export const useRoomEntries = (roomId, kinds) =>
+  useOutboxEntries(({ kind, payload }) => kinds.includes(kind) && payload.roomId === roomId);
