@@ -1,0 +1,63 @@
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { renderApp } from './support/renderApp.js';
+import { buildListedRoom, createRoomsDevice, PROFILE } from './support/rooms.js';
+
+async function openRoom(fields, options) {
+  const room = buildListedRoom(fields);
+  const device = createRoomsDevice({ rooms: [room], ...options });
+  await renderApp(device, { path: `rooms/${room.id}` });
+  await screen.findByText('MEGA');
+  return { ...device, room };
+}
+
+const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+test('opens offline from the cached list', async () => {
+  const device = createRoomsDevice({ rooms: [buildListedRoom({ hours: 'по звонку', access: 'ask_for_key' })] });
+  await renderApp(device, { path: 'nearby' });
+  const card = await screen.findByText('MEGA');
+  device.setOnline(false);
+
+  fireEvent.press(card);
+
+  expect(await screen.findByText('по звонку')).toBeOnTheScreen();
+  expect(screen.getByText('Попросите ключ')).toBeOnTheScreen();
+});
+
+test("shows the time left from the server's 429", async () => {
+  const { server } = await openRoom();
+  server.failNext('POST /rooms/:id/status', 'status_too_soon', { retryAfter: 170 });
+  await pressControl('Отметить: занято');
+  expect(await screen.findAllByText(/через 3 минуты/)).not.toHaveLength(0);
+});
+
+test('shows a review written offline as waiting', async () => {
+  const { setOnline } = await openRoom();
+  setOnline(false);
+  await pressControl('Написать отзыв');
+  await pressControl('Оценка 5 из 5');
+  await pressControl('Опубликовать');
+  expect(await screen.findByText('Ждёт связи')).toBeOnTheScreen();
+});
+
+test('removes a hidden photo from the open screen', async () => {
+  const { room, sockets } = await openRoom({ photos: [{ id: 'photo', isOwn: false }] });
+  await pressControl('Фото 1 из 1');
+  await screen.findByLabelText('Пожаловаться на фото');
+
+  room.photos = [];
+  sockets.emit(`room:${room.id}`, 'room:changed', { roomId: room.id });
+
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Пожаловаться на фото'));
+});
+
+test('a closed room says so and has no status buttons', async () => {
+  await openRoom({ status: 'closed' });
+  expect(screen.getByText('Больше не работает')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Отметить: занято')).toBeNull();
+});
+
+test('a banned user gets no write buttons', async () => {
+  await openRoom({}, { user: { ...PROFILE, banned: true } });
+  expect(screen.queryByLabelText(/Отметить|Написать отзыв|Добавить фото/)).toBeNull();
+});
