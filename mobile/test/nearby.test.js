@@ -4,6 +4,9 @@ import { DOWNTOWN_ALMATY, moveNorth } from '../../dev/rooms.js';
 import { renderApp } from './support/renderApp.js';
 import { buildListedRoom, createRoomsDevice } from './support/rooms.js';
 
+// Passing a fake handle to Node's clearImmediate hangs the event loop, so immediates stay real.
+const FAKE_TIMER_OPTIONS = { doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] };
+
 afterEach(() => jest.useRealTimers());
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -83,7 +86,7 @@ describe('list', () => {
 
 describe('live status', () => {
   test('ages to unknown by server time when the phone clock is 3 hours ahead', async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers(FAKE_TIMER_OPTIONS);
     const room = buildListedRoom();
     const device = createRoomsDevice({ rooms: [room], serverClockOffsetMs: -3 * HOUR_MS });
     room.lastReport = { value: 'free', at: new Date(device.getServerTime() - 29.5 * MINUTE_MS) };
@@ -128,7 +131,7 @@ describe('map', () => {
   });
 
   test('offers the list when the tiles have not loaded in 10 seconds', async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers(FAKE_TIMER_OPTIONS);
     await openMap({ rooms: [buildListedRoom()] });
     await act(() => jest.advanceTimersByTimeAsync(10_000));
     fireEvent.press(screen.getByText('Открыть список'));

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listInaccessibleControls } from './support/accessibility.js';
 import { renderApp } from './support/renderApp.js';
 import { buildListedRoom, createRoomsDevice, PROFILE } from './support/rooms.js';
 
@@ -48,7 +49,22 @@ test('removes a hidden photo from the open screen', async () => {
   room.photos = [];
   sockets.emit(`room:${room.id}`, 'room:changed', { roomId: room.id });
 
-  await waitForElementToBeRemoved(() => screen.queryByLabelText('Пожаловаться на фото'));
+  await waitFor(() => expect(screen.queryByLabelText('Пожаловаться на фото')).not.toBeOnTheScreen());
+});
+
+test("blocking a review's author removes the review at once", async () => {
+  const review = { id: 'review', stars: 1, text: 'Спам', createdAt: 0, authorId: 'author', authorName: 'Аноним' };
+  const { setOnline } = await openRoom({}, { reviews: [review] });
+  await pressControl('Действия с отзывом: Аноним');
+  setOnline(false);
+  await pressControl('Заблокировать участницу');
+  await pressControl('Заблокировать');
+  await waitFor(() => expect(screen.queryByText('Спам')).not.toBeOnTheScreen());
+});
+
+test('every control has a role and a spoken label', async () => {
+  await openRoom({ photos: [{ id: 'photo', isOwn: false }] });
+  expect(listInaccessibleControls()).toEqual([]);
 });
 
 test('a closed room says so and has no status buttons', async () => {

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@botam/domain';
-import { waitFor } from '@testing-library/react-native';
 import { WRITE_KINDS } from '../src/services/outbox/kinds.js';
 import { applyStatusEvent, mergeCachedReports, ROOM_LISTS_KEY } from '../src/store/roomCache.js';
 import { buildListedRoom, createRoomsDevice } from './support/rooms.js';
 import { startCore } from './support/testDevice.js';
+import { waitUntil } from './support/waitUntil.js';
 
 async function startOffline() {
   const device = createRoomsDevice({ online: false });
@@ -19,7 +19,7 @@ async function queueRoomWithPhoto({ device, outbox }) {
 }
 
 const waitForErrorCodes = (outbox, expected) =>
-  waitFor(() => expect(outbox.getState().entries.map(({ error }) => error?.code)).toEqual(expected));
+  waitUntil(() => expect(outbox.getState().entries.map(({ error }) => error?.code)).toEqual(expected));
 
 test('a queued status report carries its age', async () => {
   const { device, outbox } = await startOffline();
@@ -51,7 +51,7 @@ test('an uploaded photo is removed from the photo store', async () => {
   const { device, outbox } = await startOffline();
   await queueRoomWithPhoto({ device, outbox });
   device.setOnline(true);
-  await waitFor(() => expect(device.services.photoStore.savedKeys.size).toBe(0));
+  await waitUntil(() => expect(device.services.photoStore.savedKeys.size).toBe(0));
 });
 
 test('a photo whose file is missing fails instead of waiting for a connection', async () => {

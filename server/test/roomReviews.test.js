@@ -30,10 +30,16 @@ async function hideOwnReview() {
   await reportThreeTimes(system, { targetType: 'review', targetId: ownReview.id, reason: 'other' });
 }
 
-test('a review exposes the display name and no other detail of its author', async () => {
+test('a review exposes only the id and display name of its author', async () => {
   await postReview(author, { stars: 5, text: ' Чисто и тихо ' });
   const [{ id, createdAt, ...fields }] = await fetchReviews();
-  assert.deepEqual(fields, { stars: 5, text: 'Чисто и тихо', authorName: 'Айгерим', isOwn: false });
+  assert.deepEqual(fields, {
+    stars: 5,
+    text: 'Чисто и тихо',
+    authorId: author.id,
+    authorName: 'Айгерим',
+    isOwn: false,
+  });
 });
 
 test('rejects a user without a display name', async () => {
@@ -79,6 +85,13 @@ test('a hidden review leaves the list and the rating', async () => {
 
   assert.equal((await fetchReviews()).length, 1);
   assert.deepEqual(await fetchRating(), { rating: 5, reviewCount: 1 });
+});
+
+test("a blocked user's review is left out for the blocker", async () => {
+  const [blocker] = await createUsers(system, 1);
+  await postReview(author, { stars: 1 });
+  await blocker.must.put(`/me/blocks/user/${author.id}`, { blocked: true });
+  assert.deepEqual(await fetchReviews(blocker), []);
 });
 
 test('hiding a review emits room:changed', async () => {

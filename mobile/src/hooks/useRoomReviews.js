@@ -1,5 +1,9 @@
+import { fetchBlocks } from '../api/club.js';
 import { getOwnReviews, getReviews } from '../api/rooms.js';
+import { getListKey } from '../store/clubCache.js';
 import { ROOM_REVIEWS_KEY } from '../store/roomCache.js';
+import { useAccount } from './useAccount.js';
+import { useQueuedUpdates } from './useClubList.js';
 import { useOutboxEntries } from './useOutbox.js';
 import { useRoomEntries } from './useRoomQueries.js';
 import { useShared, useSharedPages } from './useShared.js';
@@ -18,6 +22,13 @@ function applyReviewEntries(reviews, entries) {
   return result;
 }
 
+/** The server omits blocked users' reviews. This covers a block made after the reviews were cached. */
+function useBlockedIds() {
+  const { isGuest } = useAccount();
+  const { items } = useSharedPages(getListKey('blocks'), fetchBlocks, { enabled: !isGuest });
+  return useQueuedUpdates('blocks', items).map(({ id }) => id);
+}
+
 /** Returns the room's `reviews`, starting with the user's `ownReview` when there is one. */
 export function useRoomReviews(room) {
   const { query, items, loadMore } = useSharedPages([...ROOM_REVIEWS_KEY, room.id], (http, cursor) =>
@@ -26,10 +37,12 @@ export function useRoomReviews(room) {
   const entries = useRoomEntries(room.id, REVIEW_WRITE_KINDS);
   const savedReviews = room.ownReview ? [{ ...room.ownReview, roomId: room.id }] : [];
   const ownReviews = applyReviewEntries(savedReviews, entries).map((review) => ({ ...review, isOwn: true }));
+  const blockedIds = useBlockedIds();
+  const otherReviews = items.filter(({ isOwn, authorId }) => !isOwn && !blockedIds.includes(authorId));
 
   return {
     query,
-    reviews: [...ownReviews, ...items.filter(({ isOwn }) => !isOwn)],
+    reviews: [...ownReviews, ...otherReviews],
     ownReview: ownReviews[0],
     loadMore,
   };

@@ -44,7 +44,7 @@ function createPhotoServices() {
 }
 
 /** A signed-in test device in downtown Almaty whose server returns `rooms`. Tests can mutate them. */
-export function createRoomsDevice({ rooms = [], serverClockOffsetMs = 0, services, ...options } = {}) {
+export function createRoomsDevice({ rooms = [], reviews = [], serverClockOffsetMs = 0, services, ...options } = {}) {
   const device = createTestDevice({
     user: PROFILE,
     position: DOWNTOWN_ALMATY,
@@ -64,7 +64,7 @@ export function createRoomsDevice({ rooms = [], serverClockOffsetMs = 0, service
     room: { photos: [], ownReview: null, ownReportAt: null, ...rooms.find(({ id }) => id === params.id) },
     serverTime: getServerTime(),
   }));
-  server.addRoute('GET /rooms/:id/reviews', () => ({ items: [], nextCursor: null }));
+  server.addRoute('GET /rooms/:id/reviews', () => ({ items: reviews, nextCursor: null }));
   server.addRoute('GET /me/rooms', () => ({ items: [] }));
   for (const path of ['', '/:id/status', '/:id/reviews', '/:id/photos']) {
     server.addRoute(`POST /rooms${path}`, () => ({ revision: 0 }));

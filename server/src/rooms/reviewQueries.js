@@ -8,7 +8,8 @@ const REVIEW_COLUMNS = sql`v.id, v.stars, v.text, v.created_at as "createdAt"`;
 /** Newest first. `after` is the `{ createdAt, id }` of the previous page's last review. */
 export const listRoomReviews = (db, { roomId, user, after, limit }) =>
   db.all(sql`
-    select ${REVIEW_COLUMNS}, u.display_name as "authorName", coalesce(u.id = ${user?.id ?? null}, false) as "isOwn"
+    select ${REVIEW_COLUMNS}, u.id as "authorId", u.display_name as "authorName",
+           coalesce(u.id = ${user?.id ?? null}, false) as "isOwn"
     from reviews v left join users u on u.id = v.user_id
     where v.room_id = ${roomId} and not v.hidden and not ${isAuthorBlocked(user?.id ?? null, sql`v.user_id`)}
       ${after ? sql`and (v.created_at, v.id) < (${after.createdAt}, ${after.id})` : empty}

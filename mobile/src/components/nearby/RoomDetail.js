@@ -17,6 +17,7 @@ import SyncNote from '../SyncNote.js';
 import LiveRooms from './LiveRooms.js';
 import OsmCredit from './OsmCredit.js';
 import ReviewCard from './ReviewCard.js';
+import ReviewMenu from './ReviewMenu.js';
 import RoomActions from './RoomActions.js';
 import RoomOverview from './RoomOverview.js';
 import RoomPhotos from './RoomPhotos.js';
@@ -30,9 +31,11 @@ export default function RoomDetail({ room, clockOffsetMs }) {
   const { reportStatus, lastReport, entry } = useStatusReport(room, clockOffsetMs);
   const { query, reviews, ownReview, loadMore } = useRoomReviews(room);
   const [reportTarget, setReportTarget] = useState(null);
+  const [menuReview, setMenuReview] = useState(null);
   const canWrite = room.status === 'approved' && !banned;
 
   const handleReport = useGate(['account'], (targetType, targetId) => setReportTarget({ targetType, targetId }));
+  const handleOpenMenu = useGate(['account'], setMenuReview);
   const handleWriteReview = useGate(['account', 'name'], () =>
     navigate('Review', { roomId: room.id, roomName: room.name, stars: ownReview?.stars, text: ownReview?.text }),
   );
@@ -41,11 +44,7 @@ export default function RoomDetail({ room, clockOffsetMs }) {
     const title = item.isOwn ? t('reviews.own') : (item.authorName ?? t('club.deletedUser'));
     const action = item.isOwn
       ? { icon: 'pencil-outline', label: t('reviews.editOrDelete'), onPress: () => handleWriteReview() }
-      : {
-          icon: 'flag-outline',
-          label: t('reviews.report', { name: title }),
-          onPress: () => handleReport('review', item.id),
-        };
+      : { icon: 'dots-horizontal', label: t('reviews.menu', { name: title }), onPress: () => handleOpenMenu(item) };
     return <ReviewCard review={item} title={title} actions={[action]} />;
   }
 
@@ -87,6 +86,7 @@ export default function RoomDetail({ room, clockOffsetMs }) {
         }
         ListFooterComponent={<OsmCredit rooms={[room]} />}
       />
+      {menuReview && <ReviewMenu review={menuReview} onDismiss={() => setMenuReview(null)} />}
       {reportTarget && <ReportSheet {...reportTarget} onDismiss={() => setReportTarget(null)} />}
     </Screen>
   );

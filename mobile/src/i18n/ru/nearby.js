@@ -100,7 +100,7 @@ export default {
     edit: 'Изменить отзыв',
     editOrDelete: 'Изменить или удалить отзыв',
     openRoom: 'Открыть комнату',
-    report: 'Пожаловаться на отзыв: {{name}}',
+    menu: 'Действия с отзывом: {{name}}',
     starsLabel: 'Ваша оценка',
     stars: 'Оценка {{stars}} из 5',
     textLabel: 'Что стоит знать другим мамам',
