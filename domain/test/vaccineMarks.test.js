@@ -28,6 +28,23 @@ describe('marks', () => {
     assert.equal(family.getDose('pcv-1').status, 'given');
   });
 
+  test('"all given so far" from a stale device does not erase a recorded date', () => {
+    const family = createTwins();
+    const staleChanges = buildCatchUpChanges(family.getTimelines()[0]);
+    family.markDoses(['bcg'], 'given', BIRTH_DATE);
+    family.applyChanges(staleChanges);
+
+    assert.equal(family.getDose('bcg').date, BIRTH_DATE);
+  });
+
+  test('doses from "all given so far" can be marked due again', () => {
+    const family = createTwins();
+    family.applyChanges(buildCatchUpChanges(family.getTimelines()[0]));
+    family.markDoses(['hepb-1', 'bcg'], 'due');
+
+    assert.deepEqual(family.records.vaccineRecords, {});
+  });
+
   test('"all given so far" marks only the past visits, without dates', () => {
     const family = createTwins();
     family.applyChanges(buildCatchUpChanges(family.getTimelines()[0]));

@@ -1,5 +1,5 @@
 import { addDays } from '../time/calendar.js';
-import { getVaccineRecordId } from './collections.js';
+import { findGivenRecord, getVaccineRecordId } from './collections.js';
 import { addDuration, getWindowEnd, getWindowStart, sortVaccines } from './schedule.js';
 
 // A dose that was moved to the end of its window, or past it, stays due for this long.
@@ -83,7 +83,8 @@ function createPendingDose(vaccine, { postponement, previousDose, isTracked, bir
 function listWithdrawnDoses({ vaccines, vaccineRecords, baby }) {
   const publishedIds = new Set(vaccines.map(({ id }) => id));
   return Object.values(vaccineRecords)
-    .filter(({ babyId, vaccineId, state }) => babyId === baby.id && state === 'given' && !publishedIds.has(vaccineId))
+    .filter(({ vaccineId }) => !publishedIds.has(vaccineId))
+    .filter((record) => record === findGivenRecord(vaccineRecords, baby.id, record.vaccineId))
     .map((record) => createGivenDose(null, record, baby.birthDate));
 }
 
@@ -91,16 +92,18 @@ function listWithdrawnDoses({ vaccines, vaccineRecords, baby }) {
 export function listDoses({ vaccines, vaccineRecords, baby, today }) {
   const { birthDate } = baby;
   const schedule = sortVaccines(vaccines);
-  const findRecord = (vaccine, state) => vaccineRecords[getVaccineRecordId(baby.id, vaccine.id, state)];
+  const findPostponement = ({ id }) => vaccineRecords[getVaccineRecordId(baby.id, id, 'postponed')];
 
   // Doses before the first marked visit may have been given before the user joined, so they are never late.
-  const firstMarked = schedule.find((vaccine) => findRecord(vaccine, 'given') || findRecord(vaccine, 'postponed'));
+  const firstMarked = schedule.find(
+    (vaccine) => findGivenRecord(vaccineRecords, baby.id, vaccine.id) || findPostponement(vaccine),
+  );
   const trackingStart = firstMarked ? getWindowStart(firstMarked, birthDate) : null;
 
   const doses = [];
   const dosesByCode = new Map();
   for (const vaccine of schedule) {
-    const givenRecord = findRecord(vaccine, 'given');
+    const givenRecord = findGivenRecord(vaccineRecords, baby.id, vaccine.id);
     const previousDose = dosesByCode.get(vaccine.previousCode);
     if (vaccine.retired && !givenRecord) {
       // The series continues from the dose before the retired one.
@@ -108,7 +111,7 @@ export function listDoses({ vaccines, vaccineRecords, baby, today }) {
       continue;
     }
 
-    const postponement = findRecord(vaccine, 'postponed');
+    const postponement = findPostponement(vaccine);
     const isTracked = trackingStart !== null && trackingStart <= getWindowStart(vaccine, birthDate);
     const dose = givenRecord
       ? createGivenDose(vaccine, givenRecord, birthDate)

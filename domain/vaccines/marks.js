@@ -1,5 +1,5 @@
 import { putRecord, removeRecord } from '../account/changes.js';
-import { getVaccineRecordId } from './collections.js';
+import { findGivenRecord, getVaccineRecordId } from './collections.js';
 
 const COLLECTION = 'vaccineRecords';
 
@@ -13,8 +13,8 @@ const removeMark = (babyId, dose, state) => removeRecord(COLLECTION, getVaccineR
 function buildDoseChanges({ babyId, dose, isGiven, state, date }) {
   if (state === 'given') return [putMark(babyId, dose, 'given', date)];
 
-  // Only a given record that this device knows of is removed: the user has not seen any other.
-  const changes = isGiven ? [removeMark(babyId, dose, 'given')] : [];
+  // A device that does not show the dose as given must not remove another device's given record.
+  const changes = isGiven ? [removeMark(babyId, dose, 'given'), removeMark(babyId, dose, 'given_undated')] : [];
   if (state === 'postponed') return [...changes, putMark(babyId, dose, 'postponed', date)];
   return [...changes, removeMark(babyId, dose, 'postponed')];
 }
@@ -26,7 +26,7 @@ function buildDoseChanges({ babyId, dose, isGiven, state, date }) {
 export const buildDoseMarkChanges = ({ vaccineRecords, babyIds, doses, state, date }) =>
   babyIds.flatMap((babyId) =>
     doses.flatMap((dose) => {
-      const isGiven = getVaccineRecordId(babyId, dose.id, 'given') in vaccineRecords;
+      const isGiven = findGivenRecord(vaccineRecords, babyId, dose.id) !== undefined;
       if (isGiven && dose.status !== 'given') return [];
       return buildDoseChanges({ babyId, dose, isGiven, state, date });
     }),
@@ -37,7 +37,7 @@ export const buildCatchUpChanges = ({ baby, visits }) =>
   visits
     .flatMap(({ doses }) => doses)
     .filter(({ status }) => status === 'unmarked')
-    .map((dose) => putMark(baby.id, dose, 'given', null));
+    .map((dose) => putMark(baby.id, dose, 'given_undated', null));
 
 /** Returns the changes that restore `vaccineRecords` after `changes` have been applied to it. */
 export const invertDoseMarkChanges = (changes, vaccineRecords) =>

@@ -4,7 +4,7 @@ create table vaccine_records (
   id text not null,
   baby_id uuid not null,
   vaccine_id uuid not null,
-  state text not null check (state in ('given', 'postponed')),
+  state text not null check (state in ('given', 'given_undated', 'postponed')),
   date date,
   name jsonb not null,
   abbreviation jsonb not null,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { applyChanges, buildDoseMarkChanges, removeRecord } from '@botam/domain';
+import { applyChanges, buildCatchUpChanges, buildDoseMarkChanges, removeRecord } from '@botam/domain';
 import sql from 'sql-template-tag';
 import { TODAY } from '../../dev/standIns/testClock.js';
 import { startTestSystem } from '../../dev/testSystem.js';
@@ -30,7 +30,7 @@ async function createUserWithBaby() {
 
 for (const [state, date] of [
   ['given', TODAY],
-  ['given', null],
+  ['postponed', null],
   ['postponed', '2028-02-29'],
 ]) {
   test(`returns a ${state} record with date ${date} as the device computed it`, async () => {
@@ -42,6 +42,16 @@ for (const [state, date] of [
     assert.deepEqual(await listRecords(user), Object.values(applyChanges(snapshot, changes).vaccineRecords));
   });
 }
+
+test('stores an undated record from "all given so far"', async () => {
+  const { user, babyId } = await createUserWithBaby();
+  const visits = [{ doses: [{ ...DOSE, status: 'unmarked' }] }];
+
+  await user.change(buildCatchUpChanges({ baby: { id: babyId }, visits }));
+
+  const [{ state, date }] = await listRecords(user);
+  assert.deepEqual({ state, date }, { state: 'given_undated', date: null });
+});
 
 test('keeps one record when two devices mark the same dose', async () => {
   const { user, babyId } = await createUserWithBaby();
