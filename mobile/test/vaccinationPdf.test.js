@@ -48,7 +48,7 @@ test('prints a given dose that was withdrawn', () => {
   );
 });
 
-test('prints no date for a dose from "all given so far"', () => {
+test('prints no date for a given dose without one', () => {
   expect(listPdfRows({ date: null })).toContain('В роддоме Туберкулёз БЦЖ Сделано, дата не указана');
 });
 

@@ -97,6 +97,32 @@ test('a link shows no vaccination content after the pregnancy has ended', async 
   expect(screen.queryByText(/привив/i)).toBeNull();
 });
 
+test("a tap that launches the app opens the linked twin's timeline", async () => {
+  const device = createTestDevice({ user: { ...TWO_MONTH_OLD, babies: ['Айлин', 'Арман'] } });
+  const twin = Object.values(device.account.snapshot.babies).find(({ name }) => name === 'Арман');
+  jest.spyOn(device.services.push, 'onMessage').mockImplementationOnce((listener) => {
+    listener({ link: `vaccinations?babyId=${twin.id}` });
+    return () => {};
+  });
+
+  await renderApp(device);
+
+  expect(await screen.findByRole('radio', { name: 'Арман', checked: true })).toBeOnTheScreen();
+});
+
+test('marks a whole given visit as due again', async () => {
+  const { device } = await renderScreen({ user: TWO_MONTH_OLD }, 'vaccinations/2-months');
+  await pressControl('Сделано: Прививки в 2 месяца');
+  await pressControl('Сохранить');
+  await waitFor(() => expect(listSavedRecords(device)).toHaveLength(2));
+
+  await pressControl('Изменить все отметки: Прививки в 2 месяца');
+  await pressControl('Ещё не сделано');
+  await pressControl('Сохранить');
+
+  await waitFor(() => expect(listSavedRecords(device)).toEqual([]));
+});
+
 test('shows the offline state when the schedule was never downloaded', async () => {
   const { t } = await renderScreen({ guest: TWO_MONTH_OLD, online: false });
 

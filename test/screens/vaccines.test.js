@@ -7,20 +7,27 @@ tour('Vaccinations of twins', async ({ openPhone, stopAt }) => {
   const phone = await openPhone({
     guest: { birthDate: inDays(-103), dueDate: inDays(-61), babies: ['Айлин', 'Арман'] },
     path: 'vaccinations',
+    pushAnswer: 'denied',
   });
   const { t } = phone;
-  await expect(phone.heading(t('vaccines.catchUp.title'))).toBeVisible();
+  const permissionHint = phone.text(t('notifications.denied'));
+  await expect(permissionHint).toBeVisible();
   await stopAt(phone, 'vaccines-catch-up');
 
-  await phone.button(t('vaccines.catchUp.confirmAll')).click();
-  await expect(phone.heading(t('vaccines.catchUp.title'))).toBeHidden();
-  await stopAt(phone, 'vaccines-list');
-
+  await permissionHint.click();
+  await expect(permissionHint).toBeHidden();
   await phone.button(createPrefixPattern(`${t('vaccines.markGiven')}: `)).click();
   await expect(phone.field(t('vaccines.form.givenOn'))).toBeVisible();
   await stopAt(phone, 'vaccines-mark');
 
   await phone.button(t('common.save')).click();
+  await phone.button(t('vaccines.catchUp.confirmAll')).click();
+  await expect(phone.heading(t('vaccines.catchUp.title'))).toBeHidden();
+  // Reloading removes the toast.
+  await phone.open('vaccinations');
+  await expect(phone.text(t('vaccines.willRemind'))).toBeVisible();
+  await stopAt(phone, 'vaccines-list');
+
   await phone.tab(t('vaccines.views.calendar')).click();
   const nextVisit = phone.button(createPrefixPattern(`${t('units.months', { count: 4 })}, `));
   await expect(nextVisit).toBeVisible();

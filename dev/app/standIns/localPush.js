@@ -47,7 +47,11 @@ export function createLocalPush({ clock, memory, answer = 'granted' }) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    openSettings: async () => setPermission('granted'),
+    async openSettings() {
+      setPermission('granted');
+      // Simulates the return from the settings app, which makes AppState report 'active'.
+      globalThis.document?.dispatchEvent(new Event('visibilitychange'));
+    },
 
     tray,
     deliverDue,

@@ -43,7 +43,7 @@ export function useSaveMarks() {
   return async (changes) => {
     const undoChanges = invertDoseMarkChanges(changes, vaccineRecords);
     const isSaved = await change(changes);
-    if (isSaved) toast(t('common.saved'), { onUndo: () => change(undoChanges) });
+    if (isSaved) toast(t('vaccines.marksSaved'), { onUndo: () => change(undoChanges) });
     return isSaved;
   };
 }

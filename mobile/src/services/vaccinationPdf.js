@@ -9,6 +9,7 @@ export function buildVaccinationPdf({ timeline: { baby, visits }, babyName, t, l
   function formatPrintedStatus(dose) {
     const isOnSchedule = dose.status === 'due' || (dose.status === 'upcoming' && !dose.isShifted);
     if (isOnSchedule) return t('vaccines.pdf.dueFrom', { date: format.fullDate(dose.date) });
+    if (dose.status === 'late') return t('vaccines.status.unmarked');
     if (dose.status === 'given' && !dose.date && !dose.hasDateConflict) return t('vaccines.pdf.givenWithoutDate');
     return formatStatus(dose);
   }

@@ -30,7 +30,7 @@ export default function DoseCard({ dose, onMark }) {
       </View>
       <Tag {...getStatusAppearance(dose)} text={formatStatus(dose)} />
       {dose.hasDateConflict && <Note text={t('vaccines.dateConflictNote')} />}
-      {dose.isShifted && <Note text={t('vaccines.shiftedNote')} />}
+      {dose.isShifted && <Note text={t(dose.isTentative ? 'vaccines.previousPendingNote' : 'vaccines.shiftedNote')} />}
       {(!vaccine || vaccine.retired) && <Note text={t('vaccines.retiredNote')} />}
       {vaccine &&
         TEXT_FIELDS.map((field) => (

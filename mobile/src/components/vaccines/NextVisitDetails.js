@@ -1,41 +1,40 @@
 import { daysBetween, isVaccinationPending } from '@botam/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushPermission } from '../../hooks/useAccount.js';
-import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import AppText from '../AppText.js';
+import DoseNames from './DoseNames.js';
 import VisitActions from './VisitActions.js';
 
-/** The expanded part of the next visit's card: its pending doses, its reminder and its actions. */
+/** The expanded part of the next visit's card: its pending doses, its actions and its reminder. */
 export default function NextVisitDetails({ baby, visit }) {
-  const { t, language } = useLocale();
+  const { t } = useTranslation();
   const { notifyVaccines } = useProfile();
   const permission = usePushPermission();
   const today = useToday();
 
-  const canRemind = Boolean(baby) && notifyVaccines && permission === 'granted';
+  const canRemind = notifyVaccines && permission === 'granted';
   const hasReminder = canRemind && !visit.isTentative && daysBetween(today, visit.date) > 1;
 
   return (
-    <View style={styles.details}>
-      <View style={styles.text}>
-        {visit.doses.filter(isVaccinationPending).map(({ id, name }) => (
-          <AppText key={id}>{name[language]}</AppText>
-        ))}
-        {hasReminder && (
-          <AppText variant="caption" tone="muted">
-            {t('vaccines.willRemind')}
-          </AppText>
-        )}
-      </View>
-      {baby && <VisitActions baby={baby} visit={visit} />}
-    </View>
+    <>
+      <DoseNames doses={visit.doses.filter(isVaccinationPending)} visitDate={visit.date} />
+      {baby && (
+        <View style={styles.actions}>
+          <VisitActions baby={baby} visit={visit} />
+          {hasReminder && (
+            <AppText variant="caption" tone="muted" centered>
+              {t('vaccines.willRemind')}
+            </AppText>
+          )}
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: 12, paddingBottom: 8 },
-  // Aligned with the title of the Row above.
-  text: { paddingLeft: 52, gap: 4 },
+  actions: { gap: 8, paddingVertical: 8 },
 });

@@ -9,8 +9,9 @@ export default function VisitActions({ baby, visit }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatTitle } = useVaccineFormat();
+  const isGiven = visit.status === 'given';
   const doseIds = visit.doses
-    .filter(({ status, date }) => status === visit.status && date === visit.date)
+    .filter(({ status, date }) => isGiven || (status === visit.status && date === visit.date))
     .map(({ id }) => id);
 
   const getButtonProps = (label, state) => ({
@@ -19,6 +20,7 @@ export default function VisitActions({ baby, visit }) {
     onPress: () => navigate('MarkDoses', { babyId: baby.id, visitKey: visit.key, doseIds, state }),
   });
 
+  if (isGiven) return <Button {...getButtonProps(t('vaccines.editVisit'), 'given')} />;
   return (
     <ButtonRow>
       <Button {...getButtonProps(t('vaccines.markGiven'), 'given')} />

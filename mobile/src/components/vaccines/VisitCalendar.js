@@ -9,6 +9,7 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import MonthCalendar from '../MonthCalendar.js';
+import DoseNames from './DoseNames.js';
 import { getStatusAppearance } from './statusAppearance.js';
 import VisitRow from './VisitRow.js';
 
@@ -40,6 +41,7 @@ export default function VisitCalendar({ timeline: { baby, visits } }) {
       {monthEntries.map((entry) => (
         <Card key={`${entry.key}:${entry.date}`} rows>
           <VisitRow baby={baby} visit={entry} />
+          <DoseNames doses={entry.doses} visitDate={entry.date} />
         </Card>
       ))}
       {monthEntries.length === 0 && (

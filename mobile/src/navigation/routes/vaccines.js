@@ -4,6 +4,6 @@ import VisitScreen from '../../screens/vaccines/VisitScreen.js';
 
 export default [
   { name: 'Vaccinations', screen: () => VaccinationsScreen, path: 'vaccinations', tab: 'Guide' },
-  { name: 'Visit', screen: () => VisitScreen, path: 'vaccinations/:visitKey', tab: 'Guide' },
+  { name: 'Visit', screen: () => VisitScreen, path: 'vaccinations/:visitKey' },
   { name: 'MarkDoses', screen: () => MarkDosesScreen },
 ];

@@ -18,8 +18,10 @@ export default function VisitScreen({ navigation: { navigate }, route }) {
   const { baby, visit } = useVisit(route.params);
   if (!visit) return <UnavailableScreen />;
 
-  // The footer already marks the only dose of a visit.
-  const hasMarkButton = (dose) => baby !== null && (dose.isMarked || visit.doses.length > 1);
+  // A visit with one dose does not repeat the same action in its card and its footer.
+  const hasSeveralDoses = visit.doses.length > 1;
+  const hasFooter = baby !== null && (visit.status !== 'given' || hasSeveralDoses);
+  const hasMarkButton = (dose) => baby !== null && (dose.isMarked || hasSeveralDoses);
 
   function openMarkForm({ id, status }) {
     const state = status === 'postponed' ? 'postponed' : 'given';
@@ -30,7 +32,7 @@ export default function VisitScreen({ navigation: { navigate }, route }) {
     <Screen
       title={formatTitle(visit)}
       subtitle={stage.babies.length > 1 ? babyName(baby, stage) : null}
-      footer={baby && visit.status !== 'given' && <VisitActions baby={baby} visit={visit} />}
+      footer={hasFooter && <VisitActions baby={baby} visit={visit} />}
     >
       {visit.doses.map((dose) => (
         <DoseCard key={dose.id} dose={dose} onMark={hasMarkButton(dose) ? () => openMarkForm(dose) : null} />
