@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite an import of MD3DarkTheme or MD3LightTheme, and would bundle the whole library.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { PALETTES } from './palettes.js';
 
 export const FONT = { regular: 'Nunito_400Regular', bold: 'Nunito_700Bold' };
@@ -24,12 +25,13 @@ export const GAP = 12;
 
 const fonts = configureFonts({ config: { fontFamily: FONT.regular, fontWeight: 'normal', letterSpacing: 0 } });
 
-/** Our tokens, and Paper's own names for them. */
-const paperTheme = (base, palette) => ({
-  ...base,
+/** Returns a Paper theme with the tokens of `palette`, also under the names that Paper's components read. */
+const createTheme = (palette, { dark }) => ({
+  ...DefaultTheme,
+  dark,
   fonts,
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     ...palette,
     background: palette.gradient[1],
     surface: palette.card,
@@ -44,6 +46,6 @@ const paperTheme = (base, palette) => ({
 });
 
 export const THEME = {
-  light: paperTheme(MD3LightTheme, PALETTES.light),
-  dark: paperTheme(MD3DarkTheme, PALETTES.dark),
+  light: createTheme(PALETTES.light, { dark: false }),
+  dark: createTheme(PALETTES.dark, { dark: true }),
 };
