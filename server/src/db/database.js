@@ -20,7 +20,15 @@ const queriesOn = (client) => ({
 });
 
 export function openDatabase(connectionString, { poolSize = 10 } = {}) {
-  const pool = new pg.Pool({ connectionString, types, max: poolSize, connectionTimeoutMillis: 5000, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: poolSize,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    // JIT compiles on every execution of a query with a high cost estimate, which adds 300 ms or more to a 3 ms query.
+    options: '-c jit=off',
+  });
   // A broken connection fails its own query and is replaced. Left unheard, its error event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
