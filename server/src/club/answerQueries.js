@@ -1,28 +1,22 @@
 import { MAX_ANSWERS_PER_QUESTION } from '@botam/domain';
-import sql, { raw } from 'sql-template-tag';
-import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR, THREAD_PAGE_SIZE } from './paging.js';
-import {
-  ANSWER_BLOCKER_IDS,
-  isAnswerVisible,
-  isQuestionVisible,
-  isThreadVisible,
-  selectAuthorColumns,
-} from './visibility.js';
+import sql from 'sql-template-tag';
+import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage, THREAD_PAGE_SIZE } from './paging.js';
+import { selectPostColumns } from './postColumns.js';
+import { ANSWER_BLOCKER_IDS, isAnswerVisible, isQuestionVisible, isThreadVisible } from './visibility.js';
 
 // The same for every viewer, so that one socket event serves the whole thread.
 const ANSWER_COLUMNS = sql`
-  a.id, a.sequence_number as cursor, a.body, a.reply_to_id as "replyToId", a.by_asker as "byAsker", a.anonymous,
-  ${selectAuthorColumns(sql`a`)}, a.thank_count as "thankCount", a.created_at as "createdAt"`;
+  ${selectPostColumns(sql`a`)}, a.sequence_number as cursor, a.body, a.reply_to_id as "replyToId",
+  a.by_asker as "byAsker", a.thank_count as "thankCount"`;
 
 /** Returns a page of answers, oldest first. The caller checks that the thread is visible to `viewerId`. */
-export async function listAnswers(db, viewerId, questionId, cursor = 0) {
-  const rows = await db.all(sql`
+export function listAnswers(db, viewerId, questionId, cursor = 0) {
+  const query = sql`
     select ${ANSWER_COLUMNS}, a.id in (select answer_id from thanks where user_id = ${viewerId}) as thanked
     from answers a
     where a.question_id = ${questionId} and a.sequence_number > ${cursor} and ${isAnswerVisible(viewerId)}
-    order by a.sequence_number
-    limit ${raw(THREAD_PAGE_SIZE + 1)}`);
-  return buildPage(rows, THREAD_PAGE_SIZE);
+    order by a.sequence_number`;
+  return selectPage(db, query, THREAD_PAGE_SIZE);
 }
 
 /** Returns `{ questionId, isOwn }` for an answer that `viewerId` may see, or undefined. */
@@ -98,16 +92,14 @@ export function updateThanks(db, userId, answerId, thanked) {
 }
 
 /** Includes hidden answers. `questionTitle` is null when the question is not visible to `userId`. */
-export async function listOwnAnswers(db, userId, cursor = MAX_CURSOR) {
-  const rows = await db.all(sql`
-    select a.id, a.sequence_number as cursor, a.body, a.anonymous, a.hidden, a.thank_count as "thankCount",
-           a.created_at as "createdAt", q.id as "questionId",
+export function listOwnAnswers(db, userId, cursor = MAX_CURSOR) {
+  const query = sql`
+    select ${ANSWER_COLUMNS}, a.hidden, q.id as "questionId",
            case when ${isQuestionVisible(userId)} then q.title end as "questionTitle"
     from answers a join questions q on q.id = a.question_id
     where a.user_id = ${userId} and a.sequence_number < ${cursor}
-    order by a.sequence_number desc
-    limit ${LIST_PAGE_SIZE + 1}`);
-  return buildPage(rows, LIST_PAGE_SIZE);
+    order by a.sequence_number desc`;
+  return selectPage(db, query, LIST_PAGE_SIZE);
 }
 
 /** For moderators only: `authorId` is the real author. */

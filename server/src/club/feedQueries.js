@@ -1,6 +1,6 @@
 import { parseQuestionSearch } from '@botam/domain';
 import sql, { join, raw } from 'sql-template-tag';
-import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR } from './paging.js';
+import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from './paging.js';
 import { selectQuestionColumns } from './questionQueries.js';
 import { countVisibleAnswers, isQuestionVisible } from './visibility.js';
 
@@ -15,16 +15,14 @@ function buildConditions(viewerId, { clubId, topic, unanswered, cursor = MAX_CUR
   return conditions;
 }
 
-// The limit is a literal. With a parameter, PostgreSQL would plan the prepared statement again on every call.
-async function selectPage(db, viewerId, source, conditions) {
-  const rows = await db.all(sql`
+function selectFeedPage(db, viewerId, source, conditions) {
+  const query = sql`
     select ${selectQuestionColumns(viewerId)}, q.sequence_number as cursor, left(q.body, ${EXCERPT_LENGTH}) as excerpt,
            ${countVisibleAnswers(viewerId)} as "answerCount"
     from ${source} q
     where ${join(conditions, ' and ')}
-    order by q.sequence_number desc
-    limit ${raw(LIST_PAGE_SIZE + 1)}`);
-  return buildPage(rows, LIST_PAGE_SIZE);
+    order by q.sequence_number desc`;
+  return selectPage(db, query, LIST_PAGE_SIZE);
 }
 
 /**
@@ -39,10 +37,10 @@ async function searchQuestions(db, viewerId, filters, terms) {
   const recentQuestions = sql`(
     select * from questions where sequence_number < ${filters.cursor ?? MAX_CURSOR}
     order by sequence_number desc limit ${raw(RECENT_QUESTION_COUNT)})`;
-  const recentPage = await selectPage(db, viewerId, recentQuestions, [...conditions, isMatch]);
+  const recentPage = await selectFeedPage(db, viewerId, recentQuestions, [...conditions, isMatch]);
   if (recentPage.nextCursor !== null) return recentPage;
 
-  return selectPage(db, viewerId, sql`(select * from questions where ${isMatch} offset 0)`, conditions);
+  return selectFeedPage(db, viewerId, sql`(select * from questions where ${isMatch} offset 0)`, conditions);
 }
 
 /**
@@ -52,12 +50,12 @@ async function searchQuestions(db, viewerId, filters, terms) {
 export function listQuestions(db, viewerId, filters) {
   const terms = parseQuestionSearch(filters.search);
   if (terms.length > 0) return searchQuestions(db, viewerId, filters, terms);
-  if (filters.search) return buildPage([], LIST_PAGE_SIZE);
+  if (filters.search) return { items: [], nextCursor: null };
 
   const conditions = buildConditions(viewerId, filters);
   if (!filters.clubId) {
     const viewerClubIds = sql`array(select club_id from memberships where user_id = ${viewerId})`;
     conditions.push(sql`(q.club_id is null or q.club_id = any (${viewerClubIds}))`);
   }
-  return selectPage(db, viewerId, sql`questions`, conditions);
+  return selectFeedPage(db, viewerId, sql`questions`, conditions);
 }

@@ -1,3 +1,4 @@
+import sql, { raw } from 'sql-template-tag';
 import * as z from 'zod';
 
 // A cursor is the `sequence_number` of the last row of the previous page, so concurrent writes do not shift pages.
@@ -8,8 +9,13 @@ export const THREAD_PAGE_SIZE = 100;
 
 export const cursorQuery = z.object({ cursor: z.coerce.number().int().min(0).max(MAX_CURSOR).optional() });
 
-/** Builds `{ items, nextCursor }` from `rows` selected with a limit of `pageSize + 1`. */
-export function buildPage(rows, pageSize) {
-  const items = rows.slice(0, pageSize);
-  return { items, nextCursor: rows.length > pageSize ? items.at(-1).cursor : null };
+/** Returns `{ items, nextCursor }` for `orderedQuery`, which must have a `cursor` column and no limit. */
+export function selectPage(db, orderedQuery, pageSize) {
+  // A literal, because a limit parameter would make PostgreSQL plan the prepared statement again on every call.
+  const size = raw(pageSize);
+  // One JSON value costs this process less to parse than the same rows do.
+  return db.one(sql`
+    select coalesce(to_json((array_agg(page))[:${size}]), '[]') as items,
+           case when count(*) > ${size} then (array_agg(cursor))[${size}] end as "nextCursor"
+    from (${orderedQuery} limit ${size} + 1) page`);
 }

@@ -1,11 +1,13 @@
 import { extractSearchWords } from '@botam/domain';
 import sql from 'sql-template-tag';
-import { buildPage, LIST_PAGE_SIZE, MAX_CURSOR } from './paging.js';
-import { countVisibleAnswers, isThreadVisible, selectAuthorColumns } from './visibility.js';
+import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from './paging.js';
+import { selectPostColumns } from './postColumns.js';
+import { countVisibleAnswers, isThreadVisible } from './visibility.js';
 
-export const selectQuestionColumns = (viewerId) => sql`
-  q.id, q.title, q.topic, q.club_id as "clubId", q.anonymous, ${selectAuthorColumns(sql`q`)},
-  coalesce(q.user_id = ${viewerId}, false) as "isOwn", q.created_at as "createdAt"`;
+const QUESTION_COLUMNS = sql`${selectPostColumns(sql`q`)}, q.title, q.topic, q.club_id as "clubId"`;
+
+export const selectQuestionColumns = (viewerId) =>
+  sql`${QUESTION_COLUMNS}, coalesce(q.user_id = ${viewerId}, false) as "isOwn"`;
 
 export const insertQuestion = (db, userId, { id, title, body, topic, clubId, anonymous }, now) =>
   db.run(sql`
@@ -22,15 +24,14 @@ export const findThreadQuestion = (db, viewerId, questionId) =>
     where q.id = ${questionId} and ${isThreadVisible(viewerId)}`);
 
 /** Includes hidden questions, so that the author can see their state and delete them. */
-export async function listOwnQuestions(db, userId, cursor = MAX_CURSOR) {
-  const rows = await db.all(sql`
+export function listOwnQuestions(db, userId, cursor = MAX_CURSOR) {
+  const query = sql`
     select ${selectQuestionColumns(userId)}, q.sequence_number as cursor, q.hidden,
            ${countVisibleAnswers(userId)} as "answerCount"
     from questions q
     where q.user_id = ${userId} and not q.deleted and q.sequence_number < ${cursor}
-    order by q.sequence_number desc
-    limit ${LIST_PAGE_SIZE + 1}`);
-  return buildPage(rows, LIST_PAGE_SIZE);
+    order by q.sequence_number desc`;
+  return selectPage(db, query, LIST_PAGE_SIZE);
 }
 
 /** Erases the text of one question of `userId`, or of all of them without `questionId`. Returns `{ id }` rows. */

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-// The only definition of who may see a post and its author. The fragments expect the aliases `q` for questions and `a`
+// The only definition of who may see a post. The fragments expect the aliases `q` for questions and `a`
 // for answers. They read `public_author_id` and never `user_id`, so no result depends on who wrote an anonymous post.
 
 /** Whether `viewerId` has blocked the user in `authorIdColumn`. False when the column is null. */
@@ -31,8 +31,3 @@ export const ANSWER_BLOCKER_IDS = sql`array(
   select user_id from user_blocks where target_id = a.public_author_id
   union all
   select user_id from thread_blocks where target_id = a.question_id)`;
-
-/** Both columns are null for an anonymous post and for a deleted account. */
-export const selectAuthorColumns = (alias) => sql`
-  ${alias}.public_author_id as "authorId",
-  (select display_name from users where id = ${alias}.public_author_id) as "authorName"`;
