@@ -22,12 +22,7 @@ export default function ClubInvitation({ home }) {
     <Screen
       home={home}
       title={t('tabs.club')}
-      footer={
-        <>
-          <Button label={t('common.signIn')} onPress={() => navigate('SignIn')} />
-          <Button kind="plain" label={t('profile.clubRules')} onPress={() => navigate('ClubRules')} />
-        </>
-      }
+      footer={<Button label={t('common.signIn')} onPress={() => navigate('SignIn')} />}
     >
       <Placeholder art={CamelCalf} title={t('club.invitation.title')} text={t('club.invitation.text')} />
       <Card>
@@ -35,6 +30,7 @@ export default function ClubInvitation({ home }) {
           <IconText key={name} icon={icon} tone={tone} text={t(`club.invitation.${name}`)} />
         ))}
       </Card>
+      <Button kind="plain" label={t('profile.clubRules')} onPress={() => navigate('ClubRules')} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme.js';
 import { useCreatePost } from '../../hooks/useCreatePost.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useSingleSubmit } from '../../hooks/useSingleSubmit.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
@@ -28,13 +29,13 @@ export default function Composer({ ref, question, answersById, onQueued }) {
     },
   }));
 
-  const createAnswer = useCreatePost('answer', () => {
+  const createAnswer = useCreatePost('answer', (answerId) => {
     form.reset(EMPTY_ANSWER);
     dropDraft();
-    onQueued();
+    onQueued(answerId);
   });
 
-  const handleSubmit = form.handleSubmit((values) =>
+  const handleSubmit = useSingleSubmit(form, (values) =>
     createAnswer(
       { ...values, questionId: question.id, byAsker: question.isOwn, anonymous, thankCount: 0 },
       { dependsOn: question.entry?.id },
@@ -80,7 +81,6 @@ export default function Composer({ ref, question, answersById, onQueued }) {
           tone="onPrimary"
           label={t('club.composer.send')}
           disabled={body.trim() === ''}
-          busy={form.formState.isSubmitting}
           onPress={handleSubmit}
         />
       </View>

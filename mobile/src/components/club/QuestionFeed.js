@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackToClear } from '../../hooks/useBackToClear.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useQuestionFeed } from '../../hooks/useQuestions.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -24,6 +25,7 @@ export default function QuestionFeed({ clubId = null }) {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const feed = useQuestionFeed({ ...filters, clubId, search });
+  useBackToClear(searchText, setSearchText);
 
   function handleReset() {
     setFilters(NO_FILTERS);

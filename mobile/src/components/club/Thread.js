@@ -4,6 +4,7 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useSend } from '../../hooks/useOutbox.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import AppText from '../AppText.js';
+import IconButton from '../IconButton.js';
 import BanNote from '../moderation/BanNote.js';
 import PermissionNote from '../PermissionNote.js';
 import Placeholder from '../Placeholder.js';
@@ -15,11 +16,13 @@ import PostList from './PostList.js';
 import PostMenu from './PostMenu.js';
 import ThreadQuestion from './ThreadQuestion.js';
 
+const LONG_THREAD_ANSWER_COUNT = 6;
+
 /** The screen of an available thread. The props are the result of `useThread`. */
 export default function Thread({ query, question, answers }) {
   const { t } = useTranslation();
   const account = useAccount();
-  const { banned } = useProfile();
+  const { banned, notifyClub } = useProfile();
   const send = useSend();
   const listRef = useRef(null);
   const composerRef = useRef(null);
@@ -28,9 +31,13 @@ export default function Thread({ query, question, answers }) {
   const answersById = useMemo(() => new Map(answers.map((answer) => [answer.id, answer])), [answers]);
   const canAnswer = !banned && !question.deleted;
 
+  // Not `scrollToEnd`: in FlashList 2.0 it throws if the list unmounts before the scroll ends.
+  const lastQueuedIndex = answers.findIndex(({ id }) => id === lastQueuedAnswerId);
   useEffect(() => {
-    if (lastQueuedAnswerId) listRef.current.scrollToEnd({ animated: false });
-  }, [lastQueuedAnswerId]);
+    if (lastQueuedIndex === -1) return;
+    listRef.current.scrollToIndex({ index: lastQueuedIndex });
+    setLastQueuedAnswerId(null);
+  }, [lastQueuedIndex]);
 
   function renderFooter() {
     if (banned) return <BanNote />;
@@ -60,7 +67,7 @@ export default function Thread({ query, question, answers }) {
     <>
       <SyncNote />
       <ThreadQuestion question={question} onOpenMenu={() => setMenuPost(question)} />
-      {question.isOwn && !question.deleted && <PermissionNote />}
+      {question.isOwn && canAnswer && notifyClub && <PermissionNote text={t('club.pushReason')} />}
       {answers.length > 0 && (
         <AppText variant="subheading" level={2}>
           {t('club.answerCount', { count: answers.length })}
@@ -70,8 +77,16 @@ export default function Thread({ query, question, answers }) {
   );
   const emptyText = t(question.isOwn ? 'club.thread.emptyOwn' : 'club.thread.empty');
 
+  const jumpButton = answers.length >= LONG_THREAD_ANSWER_COUNT && (
+    <IconButton
+      icon="chevron-double-down"
+      label={t('club.thread.jumpToLast')}
+      onPress={() => listRef.current.scrollToIndex({ index: answers.length - 1 })}
+    />
+  );
+
   return (
-    <Screen title={t('club.thread.title')} scroll={false} footer={renderFooter()}>
+    <Screen title={t('club.thread.title')} actions={jumpButton} scroll={false} footer={renderFooter()}>
       <PostList
         ref={listRef}
         query={query}

@@ -1,4 +1,5 @@
 import { POST_BODY_MAX, QUESTION_TITLE_MAX, QUESTION_TOPICS, questionFormSchema } from '@botam/domain';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
@@ -33,7 +34,10 @@ export default function AskScreen({ navigation, route }) {
   const clubId = useWatch({ control, name: 'clubId' });
   const { field: anonymous } = useController({ control, name: 'anonymous' });
 
+  // The button stays on screen during the transition to the thread, where a second tap would post again.
+  const [isQueued, setIsQueued] = useState(false);
   const createQuestion = useCreatePost('question', (id) => {
+    setIsQueued(true);
     dropDraft();
     navigation.replace('Thread', { id });
   });
@@ -48,8 +52,15 @@ export default function AskScreen({ navigation, route }) {
   return (
     <Screen
       title={t('club.ask.title')}
-      footer={banned ? <BanNote /> : <Button label={submitLabel} onPress={handleSubmit} />}
+      footer={banned ? <BanNote /> : <Button label={submitLabel} disabled={isQueued} onPress={handleSubmit} />}
     >
+      <Note
+        icon="medical-bag"
+        tone="green"
+        text={t('club.ask.medicalNote')}
+        action={t('club.whenToCall')}
+        onPress={() => navigation.navigate('WhenToCall')}
+      />
       <Card>
         <TextField
           multiline
@@ -97,13 +108,6 @@ export default function AskScreen({ navigation, route }) {
           ]}
         />
       </Card>
-      <Note
-        icon="medical-bag"
-        tone="green"
-        text={t('club.ask.medicalNote')}
-        action={t('club.whenToCall')}
-        onPress={() => navigation.navigate('WhenToCall')}
-      />
     </Screen>
   );
 }
