@@ -35,12 +35,29 @@ test("delivers a report queued offline to the moderator's open queue", async ({ 
 
   await phone.button(t('club.menu.report')).click();
   await phone.radio(t('report.reasons.abuse')).click();
-  await phone.button(t('report.submit')).click();
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('report.submit') })
+    .click();
   await expect(phone.text(t('report.queued'))).toBeVisible();
   await phone.setSignal(true);
 
   await expect(phone.text(t('report.postSent'))).toBeVisible();
   await expect(moderatorPhone.button(/Грубость.*Айгерим/)).toBeVisible();
+});
+
+test('shows a new report after the last one has been dismissed', async ({ system, openPhone }) => {
+  const { asker, answerer, moderator, question, answer } = await createThread(system);
+  await postReport(answerer, question);
+  const phone = await openPhone({ person: moderator, path: 'moderation' });
+  const { t } = phone;
+  await phone.button(/Айгерим/).click();
+  await phone.button(t('moderation.decisions.dismiss')).click();
+  await expect(phone.heading(t('moderation.queue.emptyTitle'))).toBeVisible();
+
+  await postReport(asker, answer);
+
+  await expect(phone.button(new RegExp(ANSWER_TEXT))).toBeVisible();
 });
 
 test('hides an answer in an open thread and restores it from the log', async ({ system, openPhone }) => {

@@ -22,6 +22,7 @@ export default function DecisionButtons({ target, onDecided }) {
       {listAllowedDecisions(target).map((action) => (
         <Button
           key={action}
+          kind={action === 'hide' ? 'tonal' : 'filled'}
           tone={action === 'hide' ? 'rose' : 'primary'}
           label={t(`moderation.decisions.${action === 'hide' && target.hidden ? 'keepHidden' : action}`)}
           busy={decision.isPending && decision.variables === action}

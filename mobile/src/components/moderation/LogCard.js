@@ -27,14 +27,14 @@ export default function LogCard({ entry, onOpenTarget }) {
     targetType && t(`moderation.types.${targetType}`),
     formatUserName(user, t),
     reason && t(`ban.reasons.${reason}`),
-  ];
-  const details = [
-    action === 'auto_hide' ? null : t('moderation.log.moderator', { name: formatUserName(moderator, t) }),
-    `${format.date(todayInAlmaty(createdAt))}, ${timeInAlmaty(createdAt)}`,
-  ];
-  const [subjectText, detailsText] = [subject, details].map((parts) => parts.filter(Boolean).join(' · '));
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const time = `${format.date(todayInAlmaty(createdAt))}, ${timeInAlmaty(createdAt)}`;
+  const actor = t('moderation.log.moderator', { name: formatUserName(moderator, t) });
+  const details = action === 'auto_hide' ? [time] : [actor, time];
   const pressProps = targetId && {
-    label: [title, subjectText, detailsText].join(', '),
+    label: [title, subject, ...details].join(', '),
     onPress: () => onOpenTarget(targetType, targetId),
   };
 
@@ -43,9 +43,9 @@ export default function LogCard({ entry, onOpenTarget }) {
       <IconBadge {...ICONS[action]} />
       <View style={styles.content}>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption">{subjectText}</AppText>
+        <AppText variant="caption">{subject}</AppText>
         <AppText variant="caption" tone="muted">
-          {detailsText}
+          {details.join('\n')}
         </AppText>
       </View>
       {targetId && <Icon name="chevron-right" tone="muted" />}

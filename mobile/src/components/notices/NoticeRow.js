@@ -45,14 +45,14 @@ export default function NoticeRow({ group, now, onPress }) {
       <View style={styles.content}>
         <AppText variant={isRead ? 'body' : 'strong'}>{headline}</AppText>
         {targetTitle ? <AppText variant="caption">{targetTitle}</AppText> : null}
-        {hint && (
-          <AppText variant="caption" tone="muted">
-            {hint}
-          </AppText>
-        )}
         <AppText variant="caption" tone="muted">
           {age}
         </AppText>
+        {hint && (
+          <AppText variant="caption" style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
       </View>
       {!isRead && <View style={[styles.unreadDot, { backgroundColor: colors.rose }]} />}
     </Card>
@@ -62,5 +62,6 @@ export default function NoticeRow({ group, now, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   content: { flex: 1, gap: 2 },
+  hint: { marginTop: 8 },
   unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: RADIUS.round },
 });
