@@ -1,9 +1,9 @@
 import { banSchema, Refusal } from '@botam/domain';
+import { cursorQuery } from '../club/paging.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { userChannel } from '../realtime/createRealtime.js';
 import { emitModerationChanged } from './channel.js';
 import { insertLogEntry } from './logQueries.js';
-import { cursorQuery, readPage } from './paging.js';
 import { findUsers, listBans, updateBan } from './userQueries.js';
 
 /** Bans the user `params.id` for `reason`, or lifts the ban when `reason` is null. Repeating a call has no effect. */
@@ -25,7 +25,7 @@ export const banRoutes = [
     path: '/moderation/bans',
     access: 'moderator',
     query: cursorQuery,
-    handle: (context) => readPage(context, listBans),
+    handle: ({ db, query }) => listBans(db, query.cursor),
   },
   {
     method: 'put',

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from '../club/paging.js';
 
 export const insertLogEntry = (db, { action, moderatorId = null, userId, target = {}, reason = null, now }) =>
   db.run(sql`
@@ -20,11 +21,15 @@ const selectUser = (idColumn) =>
   sql`(select json_build_object('displayName', display_name) from users where id = ${idColumn})`;
 
 /** Lists entries newest first. `moderator` and `user` are null for a deleted account. */
-export const listLogEntries = (db, { cursor, limit }) =>
-  db.all(sql`
+export const listLogEntries = (db, cursor = MAX_CURSOR) =>
+  selectPage(
+    db,
+    sql`
     select id, id as cursor, action, target_type as "targetType", target_id as "targetId", reason,
            created_at as "createdAt",
            ${selectUser(sql`entry.moderator_id`)} as moderator, ${selectUser(sql`entry.user_id`)} as "user"
     from moderation_log entry
     where id < ${cursor}
-    order by id desc limit ${limit}`);
+    order by id desc`,
+    LIST_PAGE_SIZE,
+  );

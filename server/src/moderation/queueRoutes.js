@@ -1,9 +1,9 @@
 import { decisionSchema, listAllowedDecisions, POST_TYPES, Refusal, uuid } from '@botam/domain';
 import * as z from 'zod';
+import { cursorQuery } from '../club/paging.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { emitModerationChanged } from './channel.js';
 import { insertLogEntry, listLogEntries } from './logQueries.js';
-import { cursorQuery, readPage } from './paging.js';
 import { findQueueItem, readQueue } from './queue.js';
 import { findSummary, resolveReports } from './reportQueries.js';
 import { getTargetHooks, hideTarget, lockTarget, restoreTarget } from './targets.js';
@@ -55,6 +55,6 @@ export const queueRoutes = [
     path: '/moderation/log',
     access: 'moderator',
     query: cursorQuery,
-    handle: (context) => readPage(context, listLogEntries),
+    handle: ({ db, query }) => listLogEntries(db, query.cursor),
   },
 ];

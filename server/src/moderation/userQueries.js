@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from '../club/paging.js';
 
 // Moderators receive only these columns of a user: no contacts, district or stage.
 export const findUsers = (db, ids) =>
@@ -15,12 +16,16 @@ export const updateBan = (db, userId, reason) =>
     returning revision`);
 
 /** Lists banned users, most recently banned first. `cursor` is the id of the ban's log entry. */
-export const listBans = (db, { cursor, limit }) =>
-  db.all(sql`
+export const listBans = (db, cursor = MAX_CURSOR) =>
+  selectPage(
+    db,
+    sql`
     select u.id, u.display_name as "displayName", u.ban_reason as reason, entry.created_at as "bannedAt",
            entry.id as cursor
     from users u cross join lateral (
       select id, created_at from moderation_log where user_id = u.id and action = 'ban' order by id desc limit 1
     ) entry
     where u.banned and entry.id < ${cursor}
-    order by entry.id desc limit ${limit}`);
+    order by entry.id desc`,
+    LIST_PAGE_SIZE,
+  );
