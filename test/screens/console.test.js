@@ -69,6 +69,7 @@ tourConsole('Console content check, conflict and history', async ({ system, edit
   const label = t('editor.inLanguage.ru', { label: t('resources.cards.fields.action') });
   await browser.field(label).fill('Купите смесь Nutrilon заранее');
   await expect(browser.text(t('contentCheck.brand'))).toBeVisible();
+  await expect(browser.page.getByRole('region', { name: t('preview.title') })).toContainText('Nutrilon');
   await stopAt(browser, 'console-cards');
 
   const colleague = await system.person({ role: 'editor', email: 'saule@botam.test' });

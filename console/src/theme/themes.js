@@ -55,6 +55,11 @@ const createThemeOptions = (palette) => ({
       },
     },
     MuiToggleButtonGroup: { styleOverrides: { root: { backgroundColor: palette.background.paper } } },
+    RaSkipNavigationButton: {
+      styleOverrides: {
+        root: { '&&': { backgroundColor: palette.primary.main, color: palette.primary.contrastText } },
+      },
+    },
     RaNotification: {
       defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'right' }, autoHideDuration: 6000 },
     },

@@ -1,5 +1,5 @@
 import { CONTENT_KINDS, findPromotionIn } from '@botam/domain';
-import { Button, Card, Stack, Typography } from '@mui/material';
+import { Box, Button, Card, Stack, Typography } from '@mui/material';
 import { useResourceContext, useTranslate } from 'react-admin';
 import ConfirmButton from '../../components/ConfirmButton.jsx';
 import { useEditorActions } from './useEditorActions.js';
@@ -22,7 +22,7 @@ export default function ActionBar({ item, editor }) {
 
   return (
     <Card component={Stack} direction="row" spacing={1} sx={styles.bar}>
-      <Stack role="status" sx={{ flex: '1 1 120px', overflowWrap: 'anywhere' }}>
+      <Box sx={{ flex: '1 1 140px', overflowWrap: 'anywhere' }}><div role="status">
         <Typography variant="body2" color="textSecondary">
           {translate(hasChanges || !item.id ? 'statuses.unsaved' : 'editor.allSaved')}
         </Typography>
@@ -31,8 +31,10 @@ export default function ActionBar({ item, editor }) {
             {translate('contentCheck.summary', { words: flaggedWords.join(', ') })}
           </Typography>
         )}
-      </Stack>
-      {hasChanges && <ConfirmButton textKey="confirmations.discard" onConfirm={editor.discardChanges} />}
+</div>
+      {hasChanges && <ConfirmButton textKey="confirmations.discard" size="small" sx={{ px: 0, py: 0.5, textAlign: 'left' }} onConfirm={editor.discardChanges} />}
+</Box>
+<Stack direction="row" spacing={1}>
       <Button
         variant="outlined"
         loading={save.isPending}
@@ -48,7 +50,7 @@ export default function ActionBar({ item, editor }) {
           {translate('editor.publish')}
         </Button>
       )}
-    </Card>
+</Stack></Card>
   );
 }
 

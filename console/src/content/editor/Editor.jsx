@@ -1,5 +1,5 @@
 import { Box, Stack } from '@mui/material';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { RecordContextProvider, Title, useLocaleState, useResourceContext, useTranslate } from 'react-admin';
 import { FormProvider } from 'react-hook-form';
 import Fields from '../fields/Fields.jsx';
@@ -11,7 +11,11 @@ import RuleSetPanel from '../ruleSets/RuleSetPanel.jsx';
 import ActionBar from './ActionBar.jsx';
 import ConflictPanel from './ConflictPanel.jsx';
 import ItemHeader from './ItemHeader.jsx';
+import { useDebouncedValue } from './useDebouncedValue.js';
 import { useEditorForm } from './useEditorForm.js';
+
+// Keeps the Markdown parser from running on every keystroke.
+const PREVIEW_DELAY_MS = 200;
 
 /** The form of one item of any kind, beside its preview. `item.id` is null for a new item. */
 export default function Editor({ route, item }) {
@@ -21,7 +25,8 @@ export default function Editor({ route, item }) {
   const [previewLanguage, setPreviewLanguage] = useState(language);
   const editor = useEditorForm({ kind, route, item });
   // Only the stored data has a recipe's sign-off.
-  const previewData = useDeferredValue(item.id && !editor.hasChanges ? editor.base.data : editor.data);
+  const currentData = item.id && !editor.hasChanges ? editor.base.data : editor.data;
+  const previewData = useDebouncedValue(currentData, PREVIEW_DELAY_MS);
   const title = item.id ? getItemTitle(translate, language, kind, item.data) : translate(`resources.${kind}.create`);
 
   function handleFieldFocus({ target }) {

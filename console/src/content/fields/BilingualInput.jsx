@@ -4,7 +4,7 @@ import LanguageInput from './LanguageInput.jsx';
 
 export default function BilingualInput({ name, label, definition }) {
   return (
-    <Stack direction={{ sm: 'row' }} spacing={2} sx={{ flexGrow: 1, minWidth: 0 }}>
+    <Stack direction={{ xs: 'column', sm: 'row' }} spacing={2} sx={{ flexGrow: 1, minWidth: 0 }}>
       {LANGUAGES.map((language) => (
         <LanguageInput
           key={language}

@@ -4,7 +4,7 @@ import diffSequencesModule from 'diff-sequences';
 const diffSequences = diffSequencesModule.default;
 
 // A word includes the spaces before it, so that two unrelated texts do not match on their spaces.
-const splitWords = (text) => text.match(/\s*\S+|\s+/g) ?? [];
+const splitWords = (text) => text.match(/ *\S+|\s/g) ?? [];
 
 /** Returns `{ removed, added, common }` parts: each is a replacement followed by the text that did not change. */
 export function diffWords(before, after) {

@@ -42,7 +42,7 @@ function ItemRow({ item, isSelected, onSelect }) {
           slotProps={{ input: { 'aria-label': title } }}
         />
       </TableCell>
-      <TableCell sx={{ position: 'relative', width: '60%', minWidth: 200, overflowWrap: 'anywhere' }}>
+      <TableCell sx={{ position: 'relative', width: '60%', minWidth: 140, overflowWrap: 'anywhere' }}>
         <Link component={RouterLink} to={route} underline="hover" color="textPrimary" sx={styles.link}>
           {title}
         </Link>

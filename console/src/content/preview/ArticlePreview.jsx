@@ -15,7 +15,7 @@ export default function ArticlePreview({ data, language }) {
       <Typography variant="body2" color="textSecondary">
         {[section, date].filter(Boolean).join(' · ')}
       </Typography>
-      <PreviewTitle data={data} language={language} summary={data.summary[language]} />
+      <PreviewTitle title={data.title[language]} summary={data.summary[language]} />
       <PreviewCard>
         <Markdown text={data.body[language]} />
       </PreviewCard>

@@ -6,7 +6,7 @@ import PreviewTitle from './PreviewTitle.jsx';
 export default function ChecklistPreview({ data, language }) {
   return (
     <>
-      <PreviewTitle data={data} language={language} summary={data.summary[language]} />
+      <PreviewTitle title={data.title[language]} summary={data.summary[language]} />
       <PreviewCard>
         {data.items.map((item, index) => (
           <IconRow key={index} icon={<UncheckedIcon color="success" />} text={item[language]} />

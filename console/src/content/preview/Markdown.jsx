@@ -41,7 +41,7 @@ const styles = {
   root: {
     '& p, & ul, & ol': { m: 0 },
     '& ul, & ol': { pl: 2.5 },
-    '& blockquote': { m: 0, pl: 1.5, borderLeft: 3, borderColor: 'secondary.main' },
+    '& blockquote': { m: 0, pl: 2 },
     '& li + li': { mt: 1 },
     '& li::marker': { color: 'secondary.main', fontWeight: 700 },
   },

@@ -9,7 +9,7 @@ export default function NamePreview({ data, language }) {
 
   return (
     <>
-      <PreviewTitle data={data} language={language} />
+      <PreviewTitle title={data.name[language]} />
       <PreviewCard>
         <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap' }}>
           {data.sex && <Tag color="secondary" label={translate(`options.sex.${data.sex}`)} />}

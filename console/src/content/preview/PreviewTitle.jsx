@@ -1,14 +1,13 @@
 import { Typography } from '@mui/material';
-import { useResourceContext, useTranslate } from 'react-admin';
-import { getItemTitle } from '../labels.js';
+import { useTranslate } from 'react-admin';
 
-export default function PreviewTitle({ data, language, summary }) {
-  const title = getItemTitle(useTranslate(), language, useResourceContext(), data);
+export default function PreviewTitle({ title, summary }) {
+  const translate = useTranslate();
 
   return (
     <div>
       <Typography variant="h2" component="p">
-        {title}
+        {title || translate('content.untitled')}
       </Typography>
       <Typography color="textSecondary">{summary}</Typography>
     </div>

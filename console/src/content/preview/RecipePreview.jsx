@@ -21,7 +21,7 @@ export default function RecipePreview({ data, language }) {
 
   return (
     <>
-      <PreviewTitle data={data} language={language} />
+      <PreviewTitle title={data.title[language]} />
       <PreviewCard>
         <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap' }}>
           {data.minAgeMonths !== null && (

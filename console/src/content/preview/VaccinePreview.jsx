@@ -12,7 +12,7 @@ export default function VaccinePreview({ data, language }) {
       <Typography variant="body2" color="textSecondary">
         {getVaccineAge(translate, data)}
       </Typography>
-      <PreviewTitle data={data} language={language} summary={data.abbreviation[language]} />
+      <PreviewTitle title={data.name[language]} summary={data.abbreviation[language]} />
       {['protection', 'aftercare'].map((name) => (
         <PreviewCard key={name} title={translate(`resources.vaccines.fields.${name}`)}>
           <Typography>{data[name][language]}</Typography>

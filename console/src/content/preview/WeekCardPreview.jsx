@@ -3,6 +3,7 @@ import HeartIcon from '@mui/icons-material/FavoriteRounded';
 import UncheckedIcon from '@mui/icons-material/RadioButtonUncheckedRounded';
 import { Box, Card, Stack, Typography } from '@mui/material';
 import { useTranslate } from 'react-admin';
+import { getItemTitle } from '../labels.js';
 import Markdown from './Markdown.jsx';
 import PreviewCard from './PreviewCard.jsx';
 import PreviewTitle from './PreviewTitle.jsx';
@@ -12,7 +13,7 @@ export default function WeekCardPreview({ data, language }) {
 
   return (
     <>
-      <PreviewTitle data={data} language={language} />
+      <PreviewTitle title={getItemTitle(translate, language, 'cards', data)} />
       <Card sx={{ p: 1 }}>
         <Stack direction="row" spacing={1} sx={{ p: 1.5, alignItems: 'center', borderRadius: 1, bgcolor: 'success.tint' }}>
           <Box sx={{ flexGrow: 1 }}>
