@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ALLERGENS } from '../content/schemas.js';
 import { bilingualText, requiredText, timestamp, uuid } from '../input/fields.js';
 
 /** An entry is a checklist or a checklist item. */
@@ -42,6 +43,11 @@ export const GUIDE_COLLECTIONS = {
     id: uuid,
     fields: z.strictObject({ createdAt: timestamp }),
     max: 1000,
+  },
+  excludedAllergens: {
+    id: z.enum(ALLERGENS),
+    fields: z.strictObject({ createdAt: timestamp }),
+    max: ALLERGENS.length,
   },
 };
 

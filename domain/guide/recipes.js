@@ -1,3 +1,5 @@
+import { putRecord, removeRecord } from '../account/changes.js';
+
 export const RECIPE_AGES_MONTHS = [6, 7, 8, 9, 10, 11, 12];
 
 const MIN_AGE_MONTHS = RECIPE_AGES_MONTHS[0];
@@ -25,4 +27,14 @@ export function filterRecipes(recipes, { ageMonths, excludedAllergens }) {
   const allowed = recipes.filter((recipe) => !hasAnyAllergen(recipe, excludedAllergens));
   if (ageMonths === null) return allowed.sort((a, b) => a.minAgeMonths - b.minAgeMonths);
   return allowed.filter((recipe) => recipe.minAgeMonths <= ageMonths).sort((a, b) => b.minAgeMonths - a.minAgeMonths);
+}
+
+/** Returns changes only for the allergens that differ, so that an exclusion made on another phone is kept. */
+export function updateExcludedAllergens(previous, next, now) {
+  const added = next.filter((allergen) => !previous.includes(allergen));
+  const removed = previous.filter((allergen) => !next.includes(allergen));
+  return [
+    ...added.map((allergen) => putRecord('excludedAllergens', allergen, { createdAt: now.toISOString() })),
+    ...removed.map((allergen) => removeRecord('excludedAllergens', allergen)),
+  ];
 }

@@ -32,3 +32,11 @@ create table favourite_names (
   created_at timestamptz not null,
   primary key (user_id, id)
 );
+
+-- `id` is an allergen code, such as 'milk'.
+create table excluded_allergens (
+  user_id uuid not null references users on delete cascade,
+  id text not null,
+  created_at timestamptz not null,
+  primary key (user_id, id)
+);

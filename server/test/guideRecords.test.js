@@ -14,6 +14,7 @@ import {
   setChecklistItemDone,
   setNameFavourite,
   softDeleteEntry,
+  updateExcludedAllergens,
 } from '@botam/domain';
 import sql from 'sql-template-tag';
 import { startTestSystem } from '../../dev/testSystem.js';
@@ -148,14 +149,23 @@ describe('favourite names', () => {
   });
 });
 
-test('account deletion removes checklists, items and favourite names', async () => {
+test("a stale phone's allergen edit keeps the allergen that another phone excluded", async () => {
+  const user = await system.person();
+  await user.change(updateExcludedAllergens([], ['egg', 'milk'], NOW));
+  await user.change(updateExcludedAllergens(['egg'], ['fish'], NOW));
+
+  assert.deepEqual(Object.keys((await user.must.get('/me')).excludedAllergens).sort(), ['fish', 'milk']);
+});
+
+test('account deletion removes every Guide record', async () => {
   const user = await createUserWithChecklist();
-  await user.change(setNameFavourite(NAME_ID, true, NOW));
+  await user.change(setNameFavourite(NAME_ID, true, NOW), updateExcludedAllergens([], ['milk'], NOW));
   await user.must.delete('/me');
 
   const rows = await system.db.all(sql`
-    select id from checklists where user_id = ${user.id}
-    union all select id from checklist_items where user_id = ${user.id}
-    union all select id from favourite_names where user_id = ${user.id}`);
+    select user_id from checklists where user_id = ${user.id}
+    union all select user_id from checklist_items where user_id = ${user.id}
+    union all select user_id from excluded_allergens where user_id = ${user.id}
+    union all select user_id from favourite_names where user_id = ${user.id}`);
   assert.deepEqual(rows, []);
 });

@@ -1,17 +1,17 @@
-import { filterRecipes, getDefaultRecipeAge } from '@botam/domain';
+import { ALLERGENS, filterRecipes, getDefaultRecipeAge, updateExcludedAllergens } from '@botam/domain';
 import { useState } from 'react';
-import { useStore } from 'zustand';
-import { useAccount } from './useAccount.js';
-import { useAttempt } from './useAttempt.js';
+import { useServices } from '../context/CoreContext.js';
 import { useGuideItems } from './useGuide.js';
+import { useChange, useRecords } from './useRecords.js';
 import { useStage } from './useStage.js';
 
-/** Returns `[allergens, setAllergens]`. The value is stored per account on the phone, so it survives a restart. */
+/** Returns `[allergens, setAllergens]`. They are account records, so they survive a restart and a sign-in. */
 export function useExcludedAllergens() {
-  const { drafts } = useAccount();
-  const attempt = useAttempt();
-  const allergens = useStore(drafts, (state) => state.excludedAllergens) ?? [];
-  return [allergens, (excludedAllergens) => attempt(() => drafts.save({ excludedAllergens }))];
+  const { clock } = useServices();
+  const change = useChange();
+  const records = useRecords('excludedAllergens');
+  const allergens = ALLERGENS.filter((allergen) => allergen in records);
+  return [allergens, (next) => change(updateExcludedAllergens(allergens, next, clock.now()))];
 }
 
 /** Returns the `recipes` that pass `filters`. The age follows the baby's until the user selects one. */
