@@ -9,6 +9,7 @@ import { useBackToClear } from '../../hooks/useBackToClear.js';
 import { usePurgeDeletedEntries } from '../../hooks/useChecklists.js';
 import { useGuideSearch } from '../../hooks/useGuideSearch.js';
 import { useStage } from '../../hooks/useStage.js';
+import { MIN_QUERY_WORD_LENGTH } from '../../services/search/terms.js';
 
 export default function GuideScreen() {
   const { t } = useTranslation();
@@ -17,7 +18,8 @@ export default function GuideScreen() {
   const [text, setText] = useState('');
   const [isFieldFocused, setIsFieldFocused] = useState(false);
   const query = useDeferredValue(text.trim());
-  const results = useGuideSearch(query, isScreenFocused && (isFieldFocused || query !== ''));
+  const hasQuery = query.length >= MIN_QUERY_WORD_LENGTH;
+  const results = useGuideSearch(query, isScreenFocused && (isFieldFocused || hasQuery));
   useBackToClear(text, setText);
   // This screen stays mounted under the checklist screens, so the purge timer outlives them.
   usePurgeDeletedEntries();
@@ -31,7 +33,7 @@ export default function GuideScreen() {
         onFocus={() => setIsFieldFocused(true)}
         onBlur={() => setIsFieldFocused(false)}
       />
-      {query === '' ? <GuideHome /> : <SearchResults query={query} results={results} />}
+      {hasQuery ? <SearchResults query={query} results={results} /> : <GuideHome />}
     </Screen>
   );
 }

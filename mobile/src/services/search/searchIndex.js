@@ -1,5 +1,5 @@
 import MiniSearch from 'minisearch';
-import { listTranspositions, splitQuery, splitWords, stemWord } from './terms.js';
+import { listTerms, listTranspositions, splitDocumentText, splitQuery } from './terms.js';
 
 // Characters indexed between two yields to the event loop: about one article.
 const CHUNK_LENGTH = 2000;
@@ -12,40 +12,48 @@ const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Matches `word` as a prefix or by its stem. A very short prefix matches titles only, as every body would match. */
 function buildWordQuery(word, language) {
-  const stem = stemWord(word, language);
-  const prefixFields = word.length < MIN_BODY_PREFIX_LENGTH ? ['title'] : ['title', 'body'];
+  if (word.length < MIN_BODY_PREFIX_LENGTH) {
+    return { queries: [word, { queries: [word], prefix: true, fields: ['title'] }] };
+  }
   return {
-    combineWith: 'OR',
-    queries: [
-      { queries: [word], prefix: true, fields: prefixFields },
-      { queries: [stem], prefix: stem.length >= MIN_INEXACT_STEM_LENGTH },
-    ],
+    queries: listTerms(word, language),
+    prefix: (term) => term === word || term.length >= MIN_INEXACT_STEM_LENGTH,
   };
 }
 
-/** Also matches `word` with one typo. MiniSearch counts a transposition as two edits, so those are listed. */
+/** Matches `word` with one typo. MiniSearch counts a transposition as two edits, so those are listed. */
 function buildTypoQuery(word, language) {
-  if (word.length < MIN_TYPO_WORD_LENGTH) return buildWordQuery(word, language);
-  const spellings = [word, ...listTranspositions(word)].map((spelling) => buildWordQuery(spelling, language));
-  const stem = stemWord(word, language);
-  const fuzzyTerms = stem.length >= MIN_INEXACT_STEM_LENGTH ? [word, stem] : [word];
-  return { combineWith: 'OR', queries: [...spellings, { queries: fuzzyTerms, fuzzy: 1 }] };
+  const fuzzyTerms = listTerms(word, language).filter(
+    (term) => term === word || term.length >= MIN_INEXACT_STEM_LENGTH,
+  );
+  const transposed = listTranspositions(word).map((spelling) => buildWordQuery(spelling, language));
+  return { queries: [{ queries: fuzzyTerms, fuzzy: 1 }, ...transposed] };
 }
 
-// Tried in order until one has results. Typos come second, or "каша" would return every text with "ваша".
-const SEARCH_PASSES = [
-  { combineWith: 'AND', buildQuery: buildWordQuery },
-  { combineWith: 'AND', buildQuery: buildTypoQuery },
-  { combineWith: 'OR', buildQuery: buildWordQuery },
-];
+/** Typo matching is only a fallback. Otherwise "каша" would also return every text with "ваша". */
+function searchWord(miniSearch, word, language) {
+  const results = miniSearch.search(buildWordQuery(word, language));
+  if (results.length > 0 || word.length < MIN_TYPO_WORD_LENGTH) return results;
+  return miniSearch.search(buildTypoQuery(word, language));
+}
 
+/** Returns the ids of the documents that match the most words of `query`, by relevance. */
 function findDocumentIds(miniSearch, query, language) {
-  const words = splitQuery(query).slice(0, MAX_QUERY_WORDS);
-  for (const { combineWith, buildQuery } of SEARCH_PASSES) {
-    const results = miniSearch.search({ combineWith, queries: words.map((word) => buildQuery(word, language)) });
-    if (results.length > 0) return results.map(({ id }) => id);
+  const matchesById = new Map();
+  let maxWordCount = 0;
+  for (const word of splitQuery(query).slice(0, MAX_QUERY_WORDS)) {
+    for (const { id, score } of searchWord(miniSearch, word, language)) {
+      const match = matchesById.get(id) ?? { id, wordCount: 0, score: 0 };
+      match.wordCount += 1;
+      match.score += score;
+      matchesById.set(id, match);
+      maxWordCount = Math.max(maxWordCount, match.wordCount);
+    }
   }
-  return [];
+  return [...matchesById.values()]
+    .filter(({ wordCount }) => wordCount === maxWordCount)
+    .sort((a, b) => b.score - a.score)
+    .map(({ id }) => id);
 }
 
 /**
@@ -55,9 +63,10 @@ function findDocumentIds(miniSearch, query, language) {
 export async function buildSearchIndex(documents, language, signal) {
   const miniSearch = new MiniSearch({
     fields: ['title', 'body'],
-    tokenize: splitWords,
-    processTerm: (word) => [...new Set([word, stemWord(word, language)])],
-    searchOptions: { boost: { title: 5 }, processTerm: (word) => word },
+    tokenize: splitDocumentText,
+    processTerm: (word) => listTerms(word, language),
+    // Query terms arrive already folded and stemmed.
+    searchOptions: { boost: { title: 5 }, tokenize: (term) => [term], processTerm: (term) => term },
   });
 
   let chunkLength = 0;

@@ -5,9 +5,10 @@ import { foldForSearch, LETTERS } from '@botam/domain';
 const WORD = new RegExp(`[${LETTERS}\\d]+`, 'g');
 const MIN_STEM_LENGTH = 3;
 
-const STOP_WORDS = new Set(
-  'а в и к о с у во до за из на от по со для или как при что мен бен пен жане ушин калай туралы'.split(' '),
-);
+/** A single letter is the prefix of too many words to be useful or fast. */
+export const MIN_QUERY_WORD_LENGTH = 2;
+
+const STOP_WORDS = new Set('во до за из на от по со для или как при что мен бен пен жане ушин калай туралы'.split(' '));
 
 const createStemPattern = (suffixes) => new RegExp(`^(.{${MIN_STEM_LENGTH},}?)${suffixes}$`);
 
@@ -28,15 +29,21 @@ const stemRussianWord = (word) => word.replace(RUSSIAN_STEM, '$1').replace(RUSSI
 // A final к or п is voiced before a vowel: "бесік", "бесігі"; "кітап", "кітабы".
 const stemKazakhWord = (word) => word.replace(KAZAKH_STEM, '$1').replace(/г$/, 'к').replace(/б$/, 'п');
 
-/** Strips the noun and adjective inflections of `language` from a folded `word`. */
-export const stemWord = (word, language) => (language === 'kk' ? stemKazakhWord(word) : stemRussianWord(word));
+/** Returns a folded `word`, and its stem without the noun and adjective endings of `language` if that differs. */
+export function listTerms(word, language) {
+  const stem = language === 'kk' ? stemKazakhWord(word) : stemRussianWord(word);
+  return stem === word ? [word] : [word, stem];
+}
 
-export const splitWords = (text) => foldForSearch(text).match(WORD) ?? [];
+const splitWords = (text) => foldForSearch(text).match(WORD) ?? [];
+const removeStopWords = (words) => words.filter((word) => !STOP_WORDS.has(word));
 
-/** Returns the distinct words of `query`. Stop words are dropped unless `query` has no other words. */
+export const splitDocumentText = (text) => removeStopWords(splitWords(text));
+
+/** Returns the distinct words of `query`. A lone stop word is kept, because it may be an unfinished word. */
 export function splitQuery(query) {
-  const words = [...new Set(splitWords(query))];
-  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+  const words = [...new Set(splitWords(query))].filter((word) => word.length >= MIN_QUERY_WORD_LENGTH);
+  const significantWords = removeStopWords(words);
   return significantWords.length > 0 ? significantWords : words;
 }
 
