@@ -34,7 +34,7 @@ export const ARTICLE_BADGES = {
   name_guide: { icon: 'book-open-variant', tone: 'rose' },
   news: { icon: 'newspaper-variant', tone: 'green' },
   when_to_call: { icon: 'medical-bag', tone: 'green' },
-  first_foods: { icon: 'bowl-mix', tone: 'amber' },
+  first_foods: { icon: 'book-open-variant', tone: 'green' },
   born_early: { icon: 'baby-face-outline', tone: 'primary' },
   vaccine_note: { icon: 'needle', tone: 'primary' },
 };

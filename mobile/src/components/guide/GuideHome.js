@@ -6,7 +6,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import Suggestions from './Suggestions.js';
 import TileGroup from './TileGroup.js';
 
-/** The Guide's content while the search field is empty. */
+/** The Guide's content while there is no search query. */
 export default function GuideHome() {
   const { sync } = useCore();
   const refreshControl = useRefreshControl(sync);

@@ -12,8 +12,8 @@ export default function RowList({ data, renderRow, ...props }) {
     const isLast = index === data.length - 1;
     return (
       <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { backgroundColor: colors.card }]}>
-        {!isFirst && <View style={[styles.divider, { backgroundColor: colors.line }]} />}
         {renderRow(item)}
+        {!isLast && <View style={[styles.divider, { backgroundColor: colors.line }]} />}
       </View>
     );
   }
@@ -24,7 +24,8 @@ export default function RowList({ data, renderRow, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 16 },
+  // Rows overlap by a point, so that fractional heights leave no gap between them.
+  row: { paddingHorizontal: 16, paddingBottom: 1, marginBottom: -1 },
   first: { paddingTop: 4, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { paddingBottom: 4, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   divider: { height: 1 },

@@ -11,7 +11,7 @@ import Touchable from '../Touchable.js';
 // The narrowest window, in points divided by the font scale, that fits three labels side by side.
 const MIN_GRID_WIDTH = 310;
 
-/** A titled card of square tiles, three to a row. With large text each tile takes a whole row. */
+/** A titled card of tiles, up to three to a row. With large text each tile takes a whole row. */
 export default function TileGroup({ group: { id, tone, sections } }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -44,7 +44,7 @@ export default function TileGroup({ group: { id, tone, sections } }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
   cell: { width: '100%', padding: 4 },
-  gridCell: { width: '33.33%' },
+  gridCell: { width: '33%', flexGrow: 1 },
   tile: { flexGrow: 1, alignItems: 'center', borderRadius: RADIUS.control },
   square: { minHeight: 96, gap: 8, paddingTop: 20, paddingBottom: 12 },
   wide: { flexDirection: 'row', gap: 12, padding: 12 },

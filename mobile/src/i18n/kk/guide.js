@@ -12,7 +12,7 @@ export default {
       recipes: 'Рецепттер',
       traditions: 'Дәстүрлер',
       names: 'Есімдер',
-      news: 'Жаңалық',
+      news: 'Жаңалықтар',
       whenToCall: 'Қашан дәрігерге',
     },
     keywords: {
@@ -22,7 +22,7 @@ export default {
       recipes: 'қосымша тамақ ас мәзір',
       traditions: 'салт әдет-ғұрып ырым той',
       names: 'ат мағынасы қыз ұл таңдаулы',
-      news: 'жаңалықтар өзгерістер заң',
+      news: 'өзгерістер заң',
       whenToCall: 'жедел жәрдем телефон белгілер 103 112 111',
     },
     resultCount: 'Табылғаны: {{number}}',

@@ -1,4 +1,5 @@
 import { CALL_TOPIC_KEYS, isCallTopicArticle, listCallTopics } from '@botam/domain';
+import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import CallRows from '../../components/CallRows.js';
 import Card from '../../components/Card.js';
@@ -36,6 +37,7 @@ export default function WhenToCallScreen({ navigation, route }) {
     >
       {options.length > 1 && (
         <ChipGroup
+          scroll
           label={t('whenToCall.topic')}
           options={options}
           value={selected.value}
@@ -44,6 +46,7 @@ export default function WhenToCallScreen({ navigation, route }) {
       )}
       {article ? (
         <Card>
+          <AppText tone="muted">{article.summary[language]}</AppText>
           <Markdown text={article.body[language]} />
         </Card>
       ) : (
