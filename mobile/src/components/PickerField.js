@@ -35,21 +35,29 @@ export default function PickerField({ control, name, label, options }) {
   const isWheel = Platform.OS === 'ios';
   const selectedLabel = options.find((option) => option.value === value).label;
   const spokenLabel = `${label}, ${selectedLabel}`;
-  // The native list follows the system theme, which can differ from the app's.
-  const themed = { color: colors.text, backgroundColor: colors.card };
+  // Without explicit colours, the native picker follows the system theme, which can differ from the app's.
+  const optionStyle = isWheel ? undefined : { color: colors.text, backgroundColor: colors.card };
+  const platformProps = isWheel
+    ? {
+        accessibilityLabel: label,
+        itemStyle: [styles.text, { color: colors.text }],
+        themeVariant: dark ? 'dark' : 'light',
+      }
+    : {
+        accessibilityLabel: spokenLabel,
+        mode: 'dropdown',
+        dropdownIconColor: colors.primary,
+        style: [styles.text, styles.dropdown, optionStyle],
+      };
 
   const picker = (
     <Picker
-      accessibilityLabel={isWheel ? label : spokenLabel}
-      mode="dropdown"
       selectedValue={value}
       onValueChange={(selectedValue, index) => onChange(options[index].value)}
-      dropdownIconColor={colors.primary}
-      itemStyle={[styles.text, { color: colors.text }]}
-      {...(isWheel ? { themeVariant: dark ? 'dark' : 'light' } : { style: [styles.text, styles.dropdown, themed] })}
+      {...platformProps}
     >
       {options.map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={option.value} style={themed} />
+        <Picker.Item key={option.value} label={option.label} value={option.value} style={optionStyle} />
       ))}
     </Picker>
   );

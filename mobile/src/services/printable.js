@@ -14,11 +14,11 @@ function render(value) {
   return value === false ? '' : String(value ?? '').replace(/[&<>"']/g, (character) => ENTITIES[character]);
 }
 
-/** A template of markup. Whatever is put into it stays text, unless it was made by `html` too. */
+/** A template tag that escapes every interpolated value, except the results of nested `html` templates. */
 export const html = (strings, ...values) =>
-  new Markup(strings.reduce((text, string, position) => text + render(values[position - 1]) + string));
+  new Markup(strings.reduce((text, string, index) => text + render(values[index - 1]) + string));
 
-/** A whole page in Botam's style, for `documents.sharePdf`. It styles h2, tables, and `.muted` and `.figure`. */
+/** Returns a complete HTML document for `documents.sharePdf`. It styles h2, tables, and `.muted` and `.figure`. */
 export function printablePage({ language, title, body }) {
   const { text, muted, line, rose } = PALETTES.light;
   // prettier-ignore

@@ -42,6 +42,7 @@ export function buildEstimatePage(calculation, { t, language, format }, today) {
   });
 
   const body = html`<p>${describeInputs(calculation, locale)}</p>
+    <h2>${t('payments.inHand')}</h2>
     ${renderTable(paymentLines)} ${renderParagraphs(listEstimateNotes(calculation, t))}
     <h2>${t('payments.totals')}</h2>
     ${renderTable(describeTotals(result, locale))}
