@@ -20,7 +20,7 @@ export function listRooms(db, { status, districtId, search, ...pagination }) {
   if (search) conditions.push(sql`r.search_text like all (${foldForSearch(search).split(' ').map(toContainsPattern)})`);
 
   const source = sql`from rooms r where ${join(conditions, ' and ')}`;
-  const order = status === 'pending' ? sql`r.created_at, r.id` : sql`r.created_at desc, r.id`;
+  const order = status === 'pending' ? sql`r.created_at, r.id` : sql`r.created_at desc, r.name, r.id`;
   return listPage(db, { columns: EDITOR_ROOM_COLUMNS, source, order }, pagination);
 }
 

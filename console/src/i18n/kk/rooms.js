@@ -12,8 +12,8 @@ export default {
     reviewCount: '%{smart_count} пікір',
     task: {
       title: 'Жаңа бөлмелер',
-      waiting: '%{smart_count} бөлме тексеруді күтіп тұр',
-      done: 'Тексерілмеген бөлме жоқ',
+      waiting: '%{smart_count} бөлме тексеруді күтіп тұр.',
+      done: 'Тексерілмеген бөлме жоқ.',
       action: 'Тексеру',
     },
     tabs: { all: 'Барлығы', pending: 'Тексерілмеген', approved: 'Картада', rejected: 'Қабылданбаған', closed: 'Жабық' },
@@ -130,8 +130,8 @@ export default {
     ofRoom: 'Аналардың хабарламалары',
     task: {
       title: 'Бөлме мәселелері',
-      waiting: 'Аналардан келген %{smart_count} хабарлама шешім күтіп тұр',
-      done: 'Жаңа хабарлама жоқ',
+      waiting: 'Аналардан келген %{smart_count} хабарлама шешім күтіп тұр.',
+      done: 'Жаңа хабарлама жоқ.',
       action: 'Қарау',
     },
     tabs: { open: 'Жаңа', actioned: 'Шешілген', dismissed: 'Расталмаған' },

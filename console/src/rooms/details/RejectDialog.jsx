@@ -5,7 +5,7 @@ import { useTranslate } from 'react-admin';
 import { useForm } from 'react-hook-form';
 import { MESSAGES } from '../../i18n/messages.js';
 import ActionDialog from '../components/ActionDialog.jsx';
-import FormTextField from '../components/FormTextField.jsx';
+import RoomTextField from '../components/RoomTextField.jsx';
 import { useRoomAction } from './useRoomAction.js';
 
 const PRESET_REASONS = ['notFound', 'notARoom', 'notPublic'];
@@ -44,7 +44,7 @@ export default function RejectDialog({ roomId, onRejected, onClose }) {
           />
         ))}
       </Stack>
-      <FormTextField control={form.control} name="reason" multiline minRows={3} />
+      <RoomTextField control={form.control} name="reason" multiline minRows={3} />
     </ActionDialog>
   );
 }

@@ -2,7 +2,7 @@ import { parseOpeningHours } from '@botam/domain';
 import { formatHoursText, normalizeTypedHours } from '@botam/domain/roomImport/index.js';
 import { useLocaleState, useTranslate } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import FormTextField from '../components/FormTextField.jsx';
+import RoomTextField from '../components/RoomTextField.jsx';
 
 function getHintKey(hours) {
   if (!hours) return 'rooms.edit.hoursExample';
@@ -16,5 +16,5 @@ export default function HoursField({ control }) {
   const hours = normalizeTypedHours(useWatch({ control, name: 'hours' }).trim());
   const hint = translate(getHintKey(hours), { hours: formatHoursText(hours, language) });
 
-  return <FormTextField control={control} name="hours" helperText={hint} />;
+  return <RoomTextField control={control} name="hours" helperText={hint} />;
 }

@@ -2,7 +2,7 @@ import { districtLabel, DISTRICTS, PLACE_TYPES, ROOM_ACCESS_TYPES } from '@botam
 import { Alert, Button, Card, Stack } from '@mui/material';
 import { useLocaleState, useTranslate } from 'react-admin';
 import { Link, Navigate } from 'react-router-dom';
-import FormTextField from '../components/FormTextField.jsx';
+import RoomTextField from '../components/RoomTextField.jsx';
 import { getRoomPath } from '../paths.js';
 import AmenitiesField from './AmenitiesField.jsx';
 import HoursField from './HoursField.jsx';
@@ -21,15 +21,15 @@ export default function RoomForm({ room }) {
   return (
     <Card>
       <Stack component="form" noValidate onSubmit={handleSubmit} spacing={3} sx={{ p: 2.5, pt: 3 }}>
-        <FormTextField control={control} name="name" />
-        <Stack direction={{ sm: 'row' }} spacing={2.5}>
-          <FormTextField control={control} name="placeType" options={buildOptions(PLACE_TYPES, 'placeTypes')} />
-          <FormTextField control={control} name="access" options={buildOptions(ROOM_ACCESS_TYPES, 'accessTypes')} />
+        <RoomTextField control={control} name="name" />
+        <Stack direction={{ xs: 'column', sm: 'row' }} spacing={2.5}>
+          <RoomTextField control={control} name="placeType" options={buildOptions(PLACE_TYPES, 'placeTypes')} />
+          <RoomTextField control={control} name="access" options={buildOptions(ROOM_ACCESS_TYPES, 'accessTypes')} />
         </Stack>
-        <FormTextField control={control} name="districtId" options={districtOptions} />
-        <FormTextField control={control} name="address" />
-        <FormTextField control={control} name="position" helperText={translate('rooms.edit.positionHint')} />
-        <FormTextField
+        <RoomTextField control={control} name="districtId" options={districtOptions} />
+        <RoomTextField control={control} name="address" />
+        <RoomTextField control={control} name="position" helperText={translate('rooms.edit.positionHint')} />
+        <RoomTextField
           control={control}
           name="directions"
           multiline

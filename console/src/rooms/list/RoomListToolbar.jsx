@@ -10,10 +10,10 @@ export default function RoomListToolbar() {
   const [language] = useLocaleState();
 
   return (
-    <Stack direction={{ sm: 'row' }} spacing={2} sx={{ p: 2, alignItems: { sm: 'center' } }}>
+    <Stack direction={{ xs: 'column', sm: 'row' }} spacing={2} sx={{ p: 2, alignItems: { sm: 'center' } }}>
       <Box sx={{ flexGrow: 1 }}>
         <FilterLiveForm>
-          <Stack direction={{ sm: 'row' }} spacing={2} sx={{ maxWidth: 680 }}>
+          <Stack direction={{ xs: 'column', sm: 'row' }} spacing={2} sx={{ maxWidth: 680 }}>
             <TextInput source="search" type="search" label="rooms.search" helperText={false} />
             <SelectInput
               source="districtId"

@@ -3,7 +3,7 @@ import { useTranslate } from 'react-admin';
 import { useController } from 'react-hook-form';
 
 /** A field labelled `rooms.fields.<name>`. With `options` (`{ value, label }`) it is a select. */
-export default function FormTextField({ control, name, options, helperText, ...textFieldProps }) {
+export default function RoomTextField({ control, name, options, helperText, ...textFieldProps }) {
   const translate = useTranslate();
   const { field, fieldState } = useController({ control, name });
   const { ref, ...inputProps } = field;
