@@ -8,14 +8,13 @@ import { drawRoomPicture } from '../../dev/demo/roomPicture.js';
 import { addPendingRoom, buildPhotoUpload, moveNorth } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
 import { roomAdmin } from '../src/roomAdmin/index.js';
-import { createSite, reportRoomProblem } from './support/roomAdmin.js';
+import { createSite, listIds, reportRoomProblem } from './support/roomAdmin.js';
 import { fetchRoom } from './support/rooms.js';
 
 const system = await startTestSystem();
 const { guest, db } = system;
 after(system.stop);
 
-const listIds = async (editor, path) => (await editor.must.get(`/console/${path}`)).items.map(({ id }) => id);
 const correctRoom = (editor, room, changes) =>
   editor.put(`/console/rooms/${room.id}`, { ...room, position: room, version: 1, ...changes });
 
@@ -182,28 +181,5 @@ describe('closing', () => {
       (await getRoom(room)).problems.map(({ reason }) => reason),
       ['wrong_hours'],
     );
-  });
-});
-
-describe('problems', () => {
-  test('moves a resolved problem from the open list to its new state', async () => {
-    const { editor, addRoom, getRoom } = await createSite(system);
-    const room = await addRoom(0);
-    await reportRoomProblem(await system.person(), room, 'wrong_hours');
-    const [{ id }] = (await getRoom(room)).problems;
-    await editor.must.post(`/console/room-problems/${id}/resolve`, { state: 'dismissed' });
-
-    assert.ok(!(await listIds(editor, 'room-problems')).includes(id));
-    assert.deepEqual(await listIds(editor, 'room-problems?state=dismissed'), [id]);
-  });
-
-  test('does not let an editor resolve a report on a review', async () => {
-    const { editor } = await createSite(system);
-    const { id } = await db.one(sql`
-      insert into reports (target_type, target_id, reason, created_at)
-      values ('review', ${randomUUID()}, 'spam', ${system.clock.now()})
-      returning id`);
-
-    assert.equal((await editor.post(`/console/room-problems/${id}/resolve`, { state: 'dismissed' })).status, 404);
   });
 });

@@ -18,3 +18,5 @@ export async function createSite(system) {
 
 export const reportRoomProblem = (user, room, reason, note) =>
   user.must.post('/reports', { targetType: 'room', targetId: room.id, reason, note });
+
+export const listIds = async (editor, path) => (await editor.must.get(`/console/${path}`)).items.map(({ id }) => id);
