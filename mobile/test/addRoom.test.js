@@ -2,23 +2,21 @@ import { Refusal } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DOWNTOWN_ALMATY, moveNorth } from '../../dev/rooms.js';
 import { renderApp } from './support/renderApp.js';
-import { buildListedRoom, createRoomsDevice } from './support/rooms.js';
-
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+import { buildListedRoom, createRoomsDevice, pressControl } from './support/rooms.js';
 
 async function openForm(options) {
   const device = createRoomsDevice(options);
   await renderApp(device, { path: 'nearby' });
-  await pressText('Добавить комнату');
+  await pressControl('Добавить комнату');
   fireEvent.changeText(await screen.findByLabelText('Название'), 'Мега');
   return device;
 }
 
 async function submitForm() {
-  await pressText('Кафе');
-  await pressText('Выберите район');
-  await pressText('Алматы, Алмалинский район');
-  await pressText('Отправить на проверку');
+  await pressControl('Кафе');
+  await pressControl('Выберите район');
+  await pressControl('Алматы, Алмалинский район');
+  await pressControl('Отправить на проверку');
 }
 
 async function waitForPostedRoom({ server }) {
@@ -28,8 +26,8 @@ async function waitForPostedRoom({ server }) {
 
 test('posts the current position and the typed hours', async () => {
   const device = await openForm();
-  await pressText('По расписанию');
-  await pressText('Вс');
+  await pressControl('По расписанию');
+  await pressControl('Вс');
   fireEvent.changeText(screen.getByLabelText('Открытие'), '930');
   fireEvent.changeText(screen.getByLabelText('Закрытие'), '22');
   await submitForm();
@@ -38,8 +36,8 @@ test('posts the current position and the typed hours', async () => {
 
 test('cannot be submitted when location is denied and the pin is untouched', async () => {
   const { server } = await openForm({ position: null });
-  await pressText('Кафе');
-  await pressText('Отправить на проверку');
+  await pressControl('Кафе');
+  await pressControl('Отправить на проверку');
 
   expect(await screen.findByText('Поставьте метку там, где находится комната')).toBeOnTheScreen();
   expect(server.getRequests('POST /rooms')).toEqual([]);
@@ -48,16 +46,16 @@ test('cannot be submitted when location is denied and the pin is untouched', asy
 test('asks for confirmation 24 m from an approved room', async () => {
   const device = await openForm({ rooms: [buildListedRoom(moveNorth(DOWNTOWN_ALMATY, 24))] });
   await submitForm();
-  await pressText('Это другая комната');
+  await pressControl('Это другая комната');
   expect(await waitForPostedRoom(device)).toMatchObject({ confirmedNotDuplicate: true });
 });
 
 test('explains a denied camera permission and links to the settings', async () => {
   const { services } = await openForm();
   services.photoPicker.takePhoto.mockRejectedValue(new Refusal('camera_denied'));
-  await pressText('Добавить фото');
-  await pressText('Сфотографировать');
-  await pressText(/Нет доступа к камере/);
+  await pressControl('Добавить фото');
+  await pressControl('Сфотографировать');
+  await pressControl(/Нет доступа к камере/);
   expect(services.openSettings).toHaveBeenCalled();
 });
 
@@ -65,14 +63,14 @@ test('restores the form and the photo after the app is killed in the camera', as
   const device = await openForm();
   const { takePhoto, recoverPhotos } = device.services.photoPicker;
   takePhoto.mockReturnValue(new Promise(() => {}));
-  await pressText('Добавить фото');
-  await pressText('Сфотографировать');
+  await pressControl('Добавить фото');
+  await pressControl('Сфотографировать');
   await waitFor(() => expect(takePhoto).toHaveBeenCalled());
   screen.unmount();
   recoverPhotos.mockResolvedValueOnce(['camera']);
 
   await renderApp(device, { path: 'nearby' });
-  await pressText('Вернуться к черновику');
+  await pressControl('Вернуться к черновику');
 
   expect(await screen.findByDisplayValue('Мега')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Убрать фото 1')).toBeOnTheScreen();

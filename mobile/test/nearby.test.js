@@ -67,7 +67,7 @@ describe('list', () => {
       buildListedRoom({ name: 'Room B', hours: 'off' }),
     ];
     await openNearby({ rooms });
-    fireEvent.press(screen.getByText('Открыто сейчас'));
+    fireEvent.press(screen.getByLabelText('Открыто сейчас'));
     await waitFor(() => expect(listRoomNames()).toEqual(['Room A']));
   });
 

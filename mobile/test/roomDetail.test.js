@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listInaccessibleControls } from './support/accessibility.js';
 import { renderApp } from './support/renderApp.js';
-import { buildListedRoom, createRoomsDevice, PROFILE } from './support/rooms.js';
+import { buildListedRoom, createRoomsDevice, pressControl, PROFILE } from './support/rooms.js';
 
 async function openRoom(fields, options) {
   const room = buildListedRoom(fields);
@@ -10,8 +10,6 @@ async function openRoom(fields, options) {
   await screen.findByText('MEGA');
   return { ...device, room };
 }
-
-const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
 
 test('opens offline from the cached list', async () => {
   const device = createRoomsDevice({ rooms: [buildListedRoom({ hours: 'по звонку', access: 'ask_for_key' })] });
@@ -43,7 +41,7 @@ test('shows a review written offline as waiting', async () => {
 
 test('removes a hidden photo from the open screen', async () => {
   const { room, sockets } = await openRoom({ photos: [{ id: 'photo', isOwn: false }] });
-  await pressControl('Фото 1 из 1');
+  fireEvent.press(screen.getByRole('button', { name: 'Фото 1 из 1' }));
   await screen.findByLabelText('Пожаловаться на фото');
 
   room.photos = [];

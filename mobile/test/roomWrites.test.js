@@ -19,7 +19,7 @@ async function queueRoomWithPhoto({ device, outbox }) {
 }
 
 const waitForErrorCodes = (outbox, expected) =>
-  waitUntil(() => expect(outbox.getState().entries.map(({ error }) => error?.code)).toEqual(expected));
+  waitUntil(() => expect(outbox.getState().entries.map(({ error }) => error?.code)).toStrictEqual(expected));
 
 test('a queued status report carries its age', async () => {
   const { device, outbox } = await startOffline();

@@ -87,6 +87,25 @@ test(
   },
 );
 
+test('a room queued offline survives a restart and asks about a duplicate', async ({ system, openPhone }) => {
+  const room = await addRoom400MetresAway(system);
+  const person = await system.person(PROFILE);
+  const phone = await openPhone({ person, path: 'nearby', position: moveNorth(room, 24), signal: false });
+  await phone.button('Добавить комнату').click();
+  await fillRoomForm(phone, 'Мега');
+  await phone.button('Добавить фото').click();
+  await selectPhotos(phone, [await createJpegFile()]);
+  await phone.button('Отправить на проверку').click();
+  await expect(phone.text('Ждёт связи')).toBeVisible();
+
+  await phone.open('profile/rooms');
+  await phone.setSignal(true);
+  await phone.button('Это другая комната').click();
+
+  await phone.button(/^Мега, На проверке/).click();
+  await expect(phone.button('Фото 1 из 1')).toBeVisible();
+});
+
 test('a guest who starts a review is asked to sign in and for a name first', async ({ system, openPhone }) => {
   const room = await addRoom400MetresAway(system);
   const phone = await openPhone({ guest: PROFILE, path: `rooms/${room.id}` });

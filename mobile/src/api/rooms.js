@@ -20,9 +20,7 @@ export const deleteReview = (http, roomId) => http.delete(`/rooms/${roomId}/revi
 export function postPhoto(http, roomId, part) {
   const form = new FormData();
   form.append('photo', part);
-  // axios otherwise defaults to a URL-encoded content type, which Android refuses for a multipart body.
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return http.post(`/rooms/${roomId}/photos`, form, { headers, timeout: UPLOAD_TIMEOUT_MS });
+  return http.post(`/rooms/${roomId}/photos`, form, { timeout: UPLOAD_TIMEOUT_MS });
 }
 
 export const deletePhoto = (http, id) => http.delete(`/photos/${id}`);

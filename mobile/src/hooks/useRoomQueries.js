@@ -1,5 +1,6 @@
 import { getOwnRooms, getRoom, getRooms } from '../api/rooms.js';
 import { useServices } from '../context/CoreContext.js';
+import { GUEST } from '../services/account.js';
 import { findListedRoom, mergeCachedReports, ROOM_DETAILS_KEY, ROOM_LISTS_KEY } from '../store/roomCache.js';
 import { useAccount } from './useAccount.js';
 import { useOutboxEntries } from './useOutbox.js';
@@ -30,9 +31,18 @@ export function useRoomSearch(search, options) {
 export function useRoom(roomId) {
   const { clock } = useServices();
   const { cache } = useAccount();
-  const { data, error, refetch } = useShared([...ROOM_DETAILS_KEY, roomId], async (http) => {
+
+  async function loadRoom(http) {
     const { room, serverTime } = await getRoom(http, roomId);
     return { room: mergeCachedReports(cache, [room])[0], clockOffsetMs: getClockOffsetMs(serverTime, clock) };
+  }
+
+  // Signing in switches caches. The guest's data keeps the screen mounted, so the interrupted action continues.
+  const keepGuestData = (previousData, previousQuery) =>
+    previousQuery?.queryKey[0] === GUEST && previousData?.room.id === roomId ? previousData : undefined;
+
+  const { data, error, refetch } = useShared([...ROOM_DETAILS_KEY, roomId], loadRoom, {
+    placeholderData: keepGuestData,
   });
   return { data: data ?? findListedRoom(cache, roomId), error, refetch };
 }

@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { buildRoom, DOWNTOWN_ALMATY, moveNorth } from '../../../dev/rooms.js';
 import { createTestDevice, inDays } from './testDevice.js';
@@ -71,3 +72,5 @@ export function createRoomsDevice({ rooms = [], reviews = [], serverClockOffsetM
   }
   return { ...device, getServerTime };
 }
+
+export const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));

@@ -5,6 +5,8 @@ import 'sharp';
 
 const MAX_CONCURRENT_PHOTOS = 2;
 const MAX_QUEUED_PHOTOS = 20;
+// Includes the wait in the queue. A worker that exceeds it is terminated, so one file cannot block the pool.
+const TIMEOUT_MS = 100_000;
 
 // An idle worker exits, because the HEIC decoder's WebAssembly memory never shrinks.
 const pool = new Piscina({
@@ -18,7 +20,7 @@ const pool = new Piscina({
 export async function encodePhoto(bytes) {
   if (pool.queueSize >= MAX_QUEUED_PHOTOS) throw new Refusal('rate_limited', { retryAfter: 10 });
 
-  const { images, errorCode } = await pool.run(bytes);
+  const { images, errorCode } = await pool.run(bytes, { signal: AbortSignal.timeout(TIMEOUT_MS) });
   if (errorCode) throw new Refusal(errorCode);
   return images;
 }

@@ -15,6 +15,9 @@ function createRoomChildTarget(table, contentColumns) {
         where t.id = any(${ids})`),
 
     async setHidden(context, id, hidden) {
+      // The author's edit locks the room before the row. The opposite order could deadlock with it.
+      await context.db.run(sql`
+        select from rooms where id = (select room_id from ${table} where id = ${id}) for no key update`);
       const row = await context.db.one(sql`
         update ${table} set hidden = ${hidden} where id = ${id} returning room_id as "roomId"`);
       if (row) emitRoomChanged(context, row.roomId);

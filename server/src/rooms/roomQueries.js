@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-export const NEAREST_ROOM_LIMIT = 50;
+const NEAREST_ROOM_LIMIT = 50;
 const DISTRICT_ROOM_LIMIT = 100;
 const OWN_ROOM_LIMIT = 500;
 

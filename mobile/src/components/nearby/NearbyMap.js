@@ -49,7 +49,7 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
 
   return (
     <View style={styles.container}>
-      <LiveRooms rooms={rooms} queryKeys={[ROOM_LISTS_KEY]} />
+      <LiveRooms rooms={rooms} queryKeys={[[...ROOM_LISTS_KEY, centre]]} />
       <MapFrame
         camera={camera}
         pins={pins}

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../context/CoreContext.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import IconButton from '../IconButton.js';
+import IconBadge from '../IconBadge.js';
+import Touchable from '../Touchable.js';
 import AddPhotoButton from './AddPhotoButton.js';
 import StoredPhoto from './StoredPhoto.js';
 
@@ -32,13 +33,13 @@ export default function PhotosField({ form }) {
                 photoKey={photoKey}
                 label={t('photos.label', { number: index + 1, total: photoKeys.length })}
               />
-              <IconButton
-                icon="close"
-                fill="card"
+              <Touchable
                 label={t('photos.remove', { number: index + 1 })}
                 onPress={() => handleRemove(photoKey)}
                 style={styles.remove}
-              />
+              >
+                <IconBadge name="close" tone="muted" size={28} />
+              </Touchable>
             </View>
           ))}
         </View>
@@ -54,5 +55,5 @@ export default function PhotosField({ form }) {
 
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  remove: { position: 'absolute', top: -12, right: -12 },
+  remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: 4 },
 });

@@ -1,6 +1,6 @@
 import { findDistrict } from '@botam/domain';
 
-export const STREET_SPAN_DEGREES = 0.005;
+export const STREET_SPAN_DEGREES = 0.008;
 export const NEIGHBOURHOOD_SPAN_DEGREES = 0.06;
 const DISTRICT_SPAN_DEGREES = 0.18;
 const KAZAKHSTAN_CAMERA = { centre: { lat: 48, lng: 67 }, spanDegrees: 42 };

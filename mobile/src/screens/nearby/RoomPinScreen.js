@@ -16,9 +16,15 @@ export default function RoomPinScreen({ navigation, route }) {
   const { districtId } = useProfile();
   const userPosition = useLastPosition();
   const [pin, setPin] = useState(route.params.pin);
-  const [camera] = useState(() =>
+  const [camera, setCamera] = useState(() =>
     createCamera({ position: pin ?? userPosition, spanDegrees: STREET_SPAN_DEGREES, districtId }),
   );
+
+  function handleMapPress(position) {
+    // At a district's zoom level a fingertip covers hundreds of metres, so the first tap zooms in for a second one.
+    if (!pin) setCamera({ centre: position, spanDegrees: STREET_SPAN_DEGREES });
+    setPin(position);
+  }
 
   return (
     <Screen
@@ -30,8 +36,8 @@ export default function RoomPinScreen({ navigation, route }) {
         camera={camera}
         pins={pin ? [{ ...NEW_ROOM_PIN, ...pin, label: t('addRoom.title') }] : []}
         userPosition={userPosition}
-        onPress={setPin}
-        notes={<Note icon="gesture-tap" tone="primary" text={t('addRoom.tapMap')} />}
+        onPress={handleMapPress}
+        notes={<Note icon="gesture-tap" tone="primary" text={t(pin ? 'addRoom.tapAgain' : 'addRoom.tapMap')} />}
         failureNote={<Note text={t('addRoom.mapFailed')} />}
         style={styles.map}
       />
