@@ -12,7 +12,7 @@ export const ROOM_NAME_MAX = 100;
 export const ROOM_ADDRESS_MAX = 200;
 export const ROOM_DIRECTIONS_MAX = 300;
 export const REVIEW_TEXT_MAX = 1000;
-export const REJECTION_REASON_MAX = 500;
+const REJECTION_REASON_MAX = 500;
 
 /** A new room at most this far from an approved room needs the author's confirmation. */
 export const DUPLICATE_RADIUS_METRES = 25;

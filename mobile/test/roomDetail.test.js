@@ -39,6 +39,14 @@ test('shows a review written offline as waiting', async () => {
   expect(await screen.findByText('Ждёт связи')).toBeOnTheScreen();
 });
 
+test('shows the photo guidance before the picker, then uploads each selected photo', async () => {
+  const { server } = await openRoom();
+  await pressControl('Добавить фото');
+  expect(await screen.findByText('Только комната, без людей')).toBeOnTheScreen();
+  await pressControl('Выбрать из галереи');
+  await waitFor(() => expect(server.getRequests('POST /rooms/:id/photos')).toHaveLength(2));
+});
+
 test('removes a hidden photo from the open screen', async () => {
   const { room, sockets } = await openRoom({ photos: [{ id: 'photo', isOwn: false }] });
   fireEvent.press(screen.getByRole('button', { name: 'Фото 1 из 1' }));

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
-import { useSend } from '../../hooks/useOutbox.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useRoomEntries } from '../../hooks/useRoomQueries.js';
 import Button from '../Button.js';
@@ -18,7 +19,8 @@ export default function RoomActions({ room, hasOwnReview, onWriteReview, onRepor
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { banned } = useProfile();
-  const send = useSend();
+  const { outbox } = useAccount();
+  const attempt = useAttempt();
   const photoEntries = useRoomEntries(room.id, ['photo']);
 
   const canContribute = room.status === 'approved' && !banned;
@@ -32,7 +34,11 @@ export default function RoomActions({ room, hasOwnReview, onWriteReview, onRepor
   async function handleDelete() {
     const question = { title: t('room.deleteTitle'), text: t('room.deleteText'), yes: t('common.delete') };
     if (!(await confirm({ ...question, destructive: true }))) return;
-    if (await send('roomDeletion', target)) navigation.goBack();
+    await attempt(async () => {
+      await outbox.add('roomDeletion', target);
+      await outbox.forget(photoEntries);
+      navigation.goBack();
+    });
   }
 
   return (
@@ -55,7 +61,7 @@ export default function RoomActions({ room, hasOwnReview, onWriteReview, onRepor
         <AddPhotoButton
           targetId={room.id}
           maxCount={MAX_ROOM_PHOTOS - ownPhotoCount}
-          onPhoto={(photoKey) => send('photo', { ...target, photoKey })}
+          onPhoto={(photoKey) => outbox.add('photo', { ...target, photoKey })}
         />
       )}
       {canContribute && (
