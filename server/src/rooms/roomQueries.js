@@ -17,16 +17,26 @@ export function isRoomVisibleTo(user) {
   return sql`(r.status in ('approved', 'closed') or r.created_by = ${user?.id ?? null} or ${isEditor})`;
 }
 
-export const listNearestRooms = (db, { lat, lng }) =>
-  db.all(sql`
-    select ${ROOM_COLUMNS} from rooms r
-    where r.status = 'approved'
-    order by r.earth_point <-> to_earth_point(${lat}, ${lng})
-    limit ${NEAREST_ROOM_LIMIT}`);
+/** Returns the rows of `statement` as JSON text. Parsing and serializing them in Node takes twice its CPU time. */
+async function queryJsonArray(db, statement) {
+  const { json } = await db.one(sql`select coalesce(json_agg(item), '[]')::text as json from (${statement}) item`);
+  return json;
+}
+
+const selectNearestRooms = ({ lat, lng }, limit) => sql`
+  select ${ROOM_COLUMNS} from rooms r
+  where r.status = 'approved'
+  order by r.earth_point <-> to_earth_point(${lat}, ${lng})
+  limit ${limit}`;
+
+export const listNearestRooms = (db, position, limit) => db.all(selectNearestRooms(position, limit));
+
+export const getNearestRoomsJson = (db, position) =>
+  queryJsonArray(db, selectNearestRooms(position, NEAREST_ROOM_LIMIT));
 
 /** Ordered as `districtIds`, and within a district by review count. */
-export const listDistrictRooms = (db, districtIds) =>
-  db.all(sql`
+export function getDistrictRoomsJson(db, districtIds) {
+  const statement = sql`
     select ${ROOM_COLUMNS}
     from unnest(${districtIds}::text[]) with ordinality as district (id, rank)
     cross join lateral (
@@ -35,7 +45,9 @@ export const listDistrictRooms = (db, districtIds) =>
       limit ${DISTRICT_ROOM_LIMIT}
     ) r
     order by district.rank, r.review_count desc, r.name
-    limit ${DISTRICT_ROOM_LIMIT}`);
+    limit ${DISTRICT_ROOM_LIMIT}`;
+  return queryJsonArray(db, statement);
+}
 
 export const listOwnRooms = (db, userId) =>
   db.all(sql`

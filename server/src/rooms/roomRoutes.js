@@ -9,8 +9,9 @@ import { findOwnReview } from './reviewQueries.js';
 import {
   deleteRoom,
   findVisibleRoom,
+  getDistrictRoomsJson,
+  getNearestRoomsJson,
   insertRoom,
-  listDistrictRooms,
   listNearestRooms,
   listOwnRooms,
   lockVisibleRoom,
@@ -31,10 +32,11 @@ export const roomRoutes = [
     access: 'public',
     query: roomListQuery,
     async handle({ db, query, now }) {
-      const items = query.districtId
-        ? await listDistrictRooms(db, listCityDistrictIds(query.districtId))
-        : await listNearestRooms(db, query);
-      return { items, serverTime: now };
+      const itemsJson = query.districtId
+        ? await getDistrictRoomsJson(db, listCityDistrictIds(query.districtId))
+        : await getNearestRoomsJson(db, query);
+      const json = `{"items":${itemsJson},"serverTime":"${now.toISOString()}"}`;
+      return (response) => response.set('Cache-Control', 'no-store').type('json').send(json);
     },
   },
   {
@@ -67,7 +69,7 @@ export const roomRoutes = [
     limit: perDay('rooms', 20),
     async handle({ db, user, body, now }) {
       if (!body.confirmedNotDuplicate) {
-        const duplicate = findDuplicateRoom(await listNearestRooms(db, body), body);
+        const duplicate = findDuplicateRoom(await listNearestRooms(db, body, 1), body);
         if (duplicate) throw new Refusal('room_duplicate', { room: { id: duplicate.id, name: duplicate.name } });
       }
       const rowCount = await insertRoom(db, body, { userId: user.id, now });

@@ -30,7 +30,7 @@ export default function RoomPhoto({ room, photoId, size, label, style }) {
         // expo-image does not retry, so a failed image is remounted when the connection returns.
         key={hasFailed && isOnline ? 'retry' : 'initial'}
         source={source}
-        alt={label}
+        accessibilityLabel={label}
         contentFit={size === 'full' ? 'contain' : 'cover'}
         cachePolicy={isPrivate ? 'none' : 'memory-disk'}
         onError={() => setHasFailed(true)}

@@ -19,7 +19,7 @@ export default function StoredPhoto({ photoKey, label }) {
     <Image
       accessible
       source={uri}
-      alt={label}
+      accessibilityLabel={label}
       cachePolicy="none"
       style={[styles.photo, { backgroundColor: colors.mutedTint }]}
     />
