@@ -73,4 +73,7 @@ export function createRoomsDevice({ rooms = [], reviews = [], serverClockOffsetM
   return { ...device, getServerTime };
 }
 
-export const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
+/** Does not wait for the control's handler, which may itself wait for a dialog. */
+export async function pressControl(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
