@@ -1,6 +1,6 @@
 title:
   kk: Буға піскен омлет
-  ru: Паровой омлет полосками
+  ru: Паровой омлет
 minAgeMonths: 9
 minutes: 20
 texture: finger
