@@ -7,9 +7,13 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 export function createFanOut(pool, log) {
   let connecting;
 
-  async function connect() {
-    connecting = pool.connect();
-    const client = await connecting;
+  function connect() {
+    connecting = acquireClient();
+    return connecting;
+  }
+
+  async function acquireClient() {
+    const client = await pool.connect();
     const { release } = client;
     client.once('error', release);
     // It is still listening, so it is closed rather than reused.
