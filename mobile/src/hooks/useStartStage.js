@@ -6,9 +6,9 @@ import { useAttempt } from './useAttempt.js';
 
 export const STAGE_DRAFTS = { pregnant: 'new-pregnancy', born: 'new-birth' };
 
-/** Gives `finish(changes)`, which stores a new stage and, if it has not ended yet, ends onboarding. */
+/** Returns `finishStage(changes)`, which stores a new stage, completes onboarding and asks to allow weekly reminders. */
 export function useFinishStage() {
-  const { device } = useCore();
+  const { device, reminders, reportFault } = useCore();
   const { records, drafts } = useAccount();
   const attempt = useAttempt();
 
@@ -17,6 +17,7 @@ export function useFinishStage() {
       await records.change(changes);
       await drafts.save({ [STAGE_DRAFTS.pregnant]: undefined, [STAGE_DRAFTS.born]: undefined });
       await device.save({ onboarded: true, awaitedDueDate: null });
+      reminders.askPermissionOnce().catch(reportFault);
     });
 }
 
