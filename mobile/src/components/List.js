@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP, GUTTER } from '../constants/theme.js';
@@ -6,21 +8,30 @@ import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import Button from './Button.js';
 
 const Separator = () => <View style={styles.separator} />;
-const idOf = ({ id }) => id;
+const getItemId = ({ id }) => id;
 // By default FlashList holds on to the row in view, which would leave new first rows hidden above it.
 const FROM_THE_TOP = { disabled: true };
+
+/** Returns `data` as of the last time that the screen was focused. FlashList cannot measure rows on a hidden screen. */
+function useDataWhileFocused(data) {
+  const isFocused = useIsFocused();
+  const [focusedData, setFocusedData] = useState(data);
+  if (isFocused && data !== focusedData) setFocusedData(data);
+  return focusedData;
+}
 
 /**
  * A long list of cards, for a `<Screen scroll={false}>`. Rows are recycled, so they must keep no state of their own.
  * `action` holds the props of a Button that floats over its corner.
  */
-export default function List({ header, empty, action, onRefresh, ...props }) {
+export default function List({ data, header, empty, action, onRefresh, ...props }) {
   const { colors } = useTheme();
 
   return (
     <View style={styles.list}>
       <FlashList
-        keyExtractor={idOf}
+        data={useDataWhileFocused(data)}
+        keyExtractor={getItemId}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FROM_THE_TOP}
         refreshControl={useRefreshControl(onRefresh)}

@@ -29,6 +29,8 @@ export default function Sheet({ title, onDismiss, children }) {
             handleComponent={null}
             backgroundComponent={null}
             enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             onClose={onDismiss}
             topInset={insets.top + 24}
             style={[styles.sheet, { backgroundColor: colors.card }]}

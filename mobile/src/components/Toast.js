@@ -11,8 +11,8 @@ import Button from './Button.js';
 
 export const UNDO_MS = 8000;
 const readingMs = (text) => 2000 + text.length * 60;
-// Clear of the tab bar and of a screen's main button.
-const LIFT = 84;
+// The height of the tab bar plus a screen's footer, so that Undo never covers the footer's button.
+const BOTTOM_OFFSET = 152;
 
 export default function Toast({ text, onUndo, onGone }) {
   const { t } = useTranslation();
@@ -31,7 +31,9 @@ export default function Toast({ text, onUndo, onGone }) {
   }
 
   return (
-    <KeyboardStickyView style={[styles.place, !onUndo && styles.untouchable, { bottom: insets.bottom + LIFT }]}>
+    <KeyboardStickyView
+      style={[styles.container, !onUndo && styles.untouchable, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <View role="status" style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
         <AppText tone="inverseOnSurface" style={styles.text}>
           {text}
@@ -43,7 +45,7 @@ export default function Toast({ text, onUndo, onGone }) {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: GUTTER, right: GUTTER },
+  container: { position: 'absolute', left: GUTTER, right: GUTTER },
   untouchable: { pointerEvents: 'none' },
   toast: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   text: { flex: 1, paddingHorizontal: 16, paddingVertical: 12 },
