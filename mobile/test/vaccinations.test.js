@@ -93,7 +93,7 @@ test('a link shows no vaccination content after the pregnancy has ended', async 
 
   const { t } = await renderApp(device, { path: 'vaccinations' });
 
-  expect(await screen.findByText(t('vaccines.unavailableTitle'))).toBeOnTheScreen();
+  expect(await screen.findByText(t('guide.unavailableTitle'))).toBeOnTheScreen();
   expect(screen.queryByText(/привив/i)).toBeNull();
 });
 

@@ -44,6 +44,6 @@ tour('Vaccinations before the birth', async ({ openPhone, stopAt }) => {
   await stopAt(phone, 'vaccines-planned');
 
   await phone.open('vaccinations/unknown');
-  await expect(phone.heading(phone.t('vaccines.unavailableTitle'))).toBeVisible();
+  await expect(phone.heading(phone.t('guide.unavailableTitle'))).toBeVisible();
   await stopAt(phone, 'vaccines-unavailable');
 });

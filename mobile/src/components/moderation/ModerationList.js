@@ -7,8 +7,6 @@ import OfflineNote from './OfflineNote.js';
 export default function ModerationList({ query, placeholder, ...props }) {
   return (
     <List
-      // FlashList can stay blank after it was emptied while its screen was covered, so it is remounted.
-      key={props.data.length === 0 ? 'empty' : 'filled'}
       onRefresh={query.refetch}
       header={query.data && <OfflineNote />}
       empty={

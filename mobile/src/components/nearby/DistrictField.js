@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
+import FieldError from '../FieldError.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
 import ToggleRow from '../ToggleRow.js';
-import FieldError from './FieldError.js';
 
 /** Offers the districts near `pin` and preselects none: downtown, the nearest centre is often the wrong district's. */
 export default function DistrictField({ control, pin }) {

@@ -9,8 +9,8 @@ import Button from '../Button.js';
 import ButtonRow from '../ButtonRow.js';
 import Card from '../Card.js';
 import ErrorText from '../ErrorText.js';
+import FieldError from '../FieldError.js';
 import DistrictField from './DistrictField.js';
-import FieldError from './FieldError.js';
 import IconLine from './IconLine.js';
 import PinPreview from './PinPreview.js';
 

@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STAR_VALUES } from '../../constants/rooms.js';
+import FieldError from '../FieldError.js';
 import Icon from '../Icon.js';
 import Touchable from '../Touchable.js';
-import FieldError from './FieldError.js';
 
 export default function StarsField({ control }) {
   const { t } = useTranslation();

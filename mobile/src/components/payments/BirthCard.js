@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday.js';
 import { describeChildOrder } from '../../services/payments/describeEstimate.js';
 import Card from '../Card.js';
+import ChipField from '../ChipField.js';
 import DateField from '../DateField.js';
 import PickerField from '../PickerField.js';
-import ChoiceField from './ChoiceField.js';
 
 const listIntegers = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
@@ -25,7 +25,7 @@ export default function BirthCard({ control, stage }) {
         hint={stage.kind === 'none' ? t('payments.form.dateHint') : undefined}
         max={addDays(today, TERM_DAYS)}
       />
-      <ChoiceField
+      <ChipField
         control={control}
         name="birthType"
         label={t('payments.form.birthType')}

@@ -2,9 +2,9 @@ import { EMPLOYMENT_TYPES, parseTypedAmount, TAX_REGIMES } from '@botam/domain';
 import { useWatch } from 'react-hook-form';
 import { useLocale } from '../../hooks/useLocale.js';
 import Card from '../Card.js';
+import ChipField from '../ChipField.js';
 import Note from '../Note.js';
 import TextField from '../TextField.js';
-import ChoiceField from './ChoiceField.js';
 
 export default function IncomeCard({ form: { control, getValues, setValue }, stage }) {
   const { t, format } = useLocale();
@@ -21,14 +21,14 @@ export default function IncomeCard({ form: { control, getValues, setValue }, sta
 
   return (
     <Card title={t('payments.form.incomeTitle')}>
-      <ChoiceField
+      <ChipField
         control={control}
         name="employment"
         label={t('payments.form.employment')}
         options={EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`payments.employments.${value}`) }))}
       />
       {isSelfEmployed && (
-        <ChoiceField
+        <ChipField
           control={control}
           name="taxRegime"
           label={t('payments.form.taxRegime')}

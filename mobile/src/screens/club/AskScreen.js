@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
-import ChoiceField from '../../components/club/ChoiceField.js';
+import ChipField from '../../components/ChipField.js';
 import { getClubName } from '../../components/club/labels.js';
 import BanNote from '../../components/moderation/BanNote.js';
 import Note from '../../components/Note.js';
@@ -91,13 +91,13 @@ export default function AskScreen({ navigation, route }) {
         />
       </Card>
       <Card>
-        <ChoiceField
+        <ChipField
           control={control}
           name="topic"
           label={t('club.ask.topic')}
           options={QUESTION_TOPICS.map((value) => ({ value, label: t(`club.topics.${value}`) }))}
         />
-        <ChoiceField
+        <ChipField
           control={control}
           name="clubId"
           label={t('club.ask.audience')}

@@ -4,9 +4,9 @@ import CallRows from '../../components/CallRows.js';
 import Card from '../../components/Card.js';
 import ArticleDate from '../../components/guide/ArticleDate.js';
 import PageTitle from '../../components/guide/PageTitle.js';
-import UnavailablePage from '../../components/guide/UnavailablePage.js';
 import Markdown from '../../components/Markdown.js';
 import Screen from '../../components/Screen.js';
+import UnavailablePage from '../../components/UnavailablePage.js';
 import { useGuideItem } from '../../hooks/useGuide.js';
 import { useLocale } from '../../hooks/useLocale.js';
 

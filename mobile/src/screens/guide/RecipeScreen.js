@@ -2,10 +2,10 @@ import Card from '../../components/Card.js';
 import BulletList from '../../components/guide/BulletList.js';
 import PageTitle from '../../components/guide/PageTitle.js';
 import RecipeFacts from '../../components/guide/RecipeFacts.js';
-import UnavailablePage from '../../components/guide/UnavailablePage.js';
 import Markdown from '../../components/Markdown.js';
 import Note from '../../components/Note.js';
 import Screen from '../../components/Screen.js';
+import UnavailablePage from '../../components/UnavailablePage.js';
 import { useGuideItem } from '../../hooks/useGuide.js';
 import { useLocale } from '../../hooks/useLocale.js';
 

@@ -47,6 +47,8 @@ export default function AddRoomScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  const buildOptions = (values, keyPrefix, icons = {}) =>
+    values.map((value) => ({ value, label: t(`${keyPrefix}.${value}`), icon: icons[value] }));
   const getFieldProps = (name) => ({ control: form.control, name, label: t(`addRoom.fields.${name}`) });
   const getTextProps = (name, limit) => ({ ...getFieldProps(name), limit, placeholder: t(`addRoom.examples.${name}`) });
   // The form is several screens long, so the footer names the invalid fields.
@@ -69,27 +71,16 @@ export default function AddRoomScreen({ navigation, route }) {
       <PinFields form={form} onPinChange={setPin} />
       <Card title={t('addRoom.about')}>
         <TextField {...getTextProps('name', ROOM_NAME_MAX)} />
-        <ChipField
-          {...getFieldProps('placeType')}
-          showLabel
-          values={PLACE_TYPES}
-          getLabel={(value) => t(`room.placeTypes.${value}`)}
-        />
+        <ChipField {...getFieldProps('placeType')} options={buildOptions(PLACE_TYPES, 'room.placeTypes')} />
         <TextField {...getTextProps('address', ROOM_ADDRESS_MAX)} hint={t('common.optional')} />
         <TextField {...getTextProps('directions', ROOM_DIRECTIONS_MAX)} hint={t('common.optional')} />
-        <ChipField
-          {...getFieldProps('access')}
-          showLabel
-          values={ROOM_ACCESS_TYPES}
-          getLabel={(value) => t(`room.access.${value}`)}
-        />
+        <ChipField {...getFieldProps('access')} options={buildOptions(ROOM_ACCESS_TYPES, 'room.access')} />
       </Card>
       <Card title={t('room.amenitiesTitle')}>
         <ChipField
           {...getFieldProps('amenities')}
-          values={AMENITIES}
-          icons={AMENITY_ICONS}
-          getLabel={(value) => t(`room.amenities.${value}`)}
+          showLabel={false}
+          options={buildOptions(AMENITIES, 'room.amenities', AMENITY_ICONS)}
         />
       </Card>
       <HoursEditor form={form} />

@@ -9,6 +9,7 @@ import JourneyBar from '../../components/today/JourneyBar.js';
 import NoWeekCard from '../../components/today/NoWeekCard.js';
 import ThisWeek from '../../components/today/ThisWeek.js';
 import NextVisitRow from '../../components/vaccines/NextVisitRow.js';
+import WhenToCallRow from '../../components/WhenToCallRow.js';
 import { useCore } from '../../context/CoreContext.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
@@ -28,13 +29,7 @@ export default function TodayScreen({ navigation: { navigate } }) {
       <Card rows>
         <PaymentsRow />
         <NextVisitRow />
-        <Row
-          icon="medical-bag"
-          tone="rose"
-          title={t('today.whenToCall')}
-          subtitle={t('today.whenToCallHint')}
-          onPress={() => navigate('WhenToCall')}
-        />
+        <WhenToCallRow />
         {onJourney && (
           <Row
             icon="calendar-month"

@@ -1,5 +1,6 @@
 import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
+import UnavailablePage from '../../components/UnavailablePage.js';
 import CheckboxCard from '../../components/vaccines/CheckboxCard.js';
 import MarkStateCard from '../../components/vaccines/MarkStateCard.js';
 import { useDoseMarkForm } from '../../hooks/useDoseMarkForm.js';
@@ -7,7 +8,6 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useVaccineFormat, useVisit } from '../../hooks/useVaccines.js';
-import UnavailableScreen from './UnavailableScreen.js';
 
 function MarkDosesForm({ baby, visit, doseIds, state, onSaved }) {
   const { t, language } = useLocale();
@@ -37,7 +37,7 @@ function MarkDosesForm({ baby, visit, doseIds, state, onSaved }) {
 export default function MarkDosesScreen({ navigation, route }) {
   const { doseIds, state } = route.params;
   const { baby, visit } = useVisit(route.params);
-  if (!visit) return <UnavailableScreen />;
+  if (!visit) return <UnavailablePage kind="vaccines" />;
 
   return (
     <MarkDosesForm baby={baby} visit={visit} doseIds={doseIds} state={state} onSaved={() => navigation.goBack()} />

@@ -6,6 +6,7 @@ import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import Segments from '../../components/Segments.js';
 import SyncNote from '../../components/SyncNote.js';
+import UnavailablePage from '../../components/UnavailablePage.js';
 import CatchUpCard from '../../components/vaccines/CatchUpCard.js';
 import ScheduleNotes from '../../components/vaccines/ScheduleNotes.js';
 import SharePdfButton from '../../components/vaccines/SharePdfButton.js';
@@ -16,7 +17,6 @@ import { useCore } from '../../context/CoreContext.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useVaccineTimelines } from '../../hooks/useVaccines.js';
-import UnavailableScreen from './UnavailableScreen.js';
 
 const VIEWS = ['list', 'calendar'];
 
@@ -29,7 +29,7 @@ export default function VaccinationsScreen({ navigation, route }) {
   const [view, setView] = useState('list');
 
   const timeline = timelines.find((candidate) => candidate.baby?.id === route.params?.babyId) ?? timelines[0];
-  if (!timeline) return <UnavailableScreen />;
+  if (!timeline) return <UnavailablePage kind="vaccines" />;
 
   const { baby, visits } = timeline;
   if (visits.length === 0) {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
+import UnavailablePage from '../../components/UnavailablePage.js';
 import DoseCard from '../../components/vaccines/DoseCard.js';
 import VisitActions from '../../components/vaccines/VisitActions.js';
+import WhenToCallRow from '../../components/WhenToCallRow.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useVaccineFormat, useVisit } from '../../hooks/useVaccines.js';
-import UnavailableScreen from './UnavailableScreen.js';
 
 export default function VisitScreen({ navigation: { navigate }, route }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export default function VisitScreen({ navigation: { navigate }, route }) {
   const { babyName } = useStageWords();
   const stage = useStage();
   const { baby, visit } = useVisit(route.params);
-  if (!visit) return <UnavailableScreen />;
+  if (!visit) return <UnavailablePage kind="vaccines" />;
 
   // A visit with one dose does not repeat the same action in its card and its footer.
   const hasSeveralDoses = visit.doses.length > 1;
@@ -41,13 +41,7 @@ export default function VisitScreen({ navigation: { navigate }, route }) {
         <AppText>{t('vaccines.clinicText')}</AppText>
       </Card>
       <Card rows>
-        <Row
-          icon="medical-bag"
-          tone="rose"
-          title={t('today.whenToCall')}
-          subtitle={t('today.whenToCallHint')}
-          onPress={() => navigate('WhenToCall')}
-        />
+        <WhenToCallRow />
       </Card>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import ErrorText from '../ErrorText.js';
+import ErrorText from './ErrorText.js';
 
 /** Translates a react-hook-form `error`, whose message is an error code. */
 export default function FieldError({ error }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Steppe from '../art/Steppe.js';
-import LibraryState from '../LibraryState.js';
-import Placeholder from '../Placeholder.js';
-import Screen from '../Screen.js';
+import Steppe from './art/Steppe.js';
+import LibraryState from './LibraryState.js';
+import Placeholder from './Placeholder.js';
+import Screen from './Screen.js';
 
 /** Replaces a page that is withdrawn, deleted or hidden. With `kind`, it waits for that kind's first sync. */
 export default function UnavailablePage({ kind }) {
