@@ -110,6 +110,7 @@ test('bulk publishing of search results publishes the valid ones and names the r
   });
   await editor.must.post('/console/names', { data: { name: { kk: 'Сынақгүл' } } });
   const browser = await openConsole({ person: editor, path: 'names' });
+  await expect(browser.page.getByRole('navigation', { name: 'Страницы списка' })).toBeVisible();
   await browser.searchbox('Поиск по тексту').fill('сынак');
   await expect(browser.text('1-2 из 2')).toBeVisible();
   await browser.checkbox('Выбрать все').check();

@@ -15,7 +15,7 @@ const ADMIN_MESSAGES = { kk: kazakhAdminMessages, ru: russianAdminModule.default
 const NETWORK_ERROR = /^Failed to load resource/;
 const ROLES = ['button', 'checkbox', 'combobox', 'dialog', 'heading', 'link', 'option', 'radio', 'searchbox', 'tab'];
 const UNTRANSLATED = new RegExp(
-  `\\b(?:ra|${Object.keys(MESSAGES.ru).join('|')})\\.[a-z]\\w{3,}|%\\{|undefined|NaN|\\[object`,
+  `\\b(?:ra|${Object.keys(MESSAGES.ru).join('|')})\\.[a-z]\\w{3,}|%\\{|pagination|undefined|NaN|\\[object`,
 );
 
 function createTranslate(language) {

@@ -40,7 +40,7 @@ const createThemeOptions = (palette) => ({
     },
     MuiCard: { defaultProps: { elevation: 0 }, styleOverrides: { root: { borderRadius: CARD_RADIUS } } },
     // Keeps a focused field clear of the sticky action bar.
-    MuiCssBaseline: { styleOverrides: { html: { scrollPaddingBlock: '24px 120px' } } },
+    MuiCssBaseline: { styleOverrides: { 'input, textarea': { scrollMarginBlock: '24px 120px' } } },
     MuiDialog: { styleOverrides: { paper: { borderRadius: CARD_RADIUS } } },
     MuiDialogActions: { styleOverrides: { root: { padding: '8px 24px 20px' } } },
     MuiFormControl: { defaultProps: { variant: 'outlined', size: 'small', fullWidth: true } },

@@ -66,8 +66,6 @@ const styles = {
     justifyContent: 'flex-end',
     border: 1,
     borderColor: 'divider',
-    borderEndStartRadius: 0,
-    borderEndEndRadius: 0,
-    boxShadow: 8,
+    boxShadow: 2,
   },
 };

@@ -5,6 +5,7 @@ export default {
     title: 'Ботам — редакция',
     language: 'Редакция тілі',
     navigation: 'Бөлімдер',
+    pages: 'Тізім беттері',
     retry: 'Қайталау',
   },
   signIn: {

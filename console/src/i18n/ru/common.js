@@ -5,6 +5,7 @@ export default {
     title: 'Ботам — редакция',
     language: 'Язык редакции',
     navigation: 'Разделы',
+    pages: 'Страницы списка',
     retry: 'Повторить',
   },
   signIn: {
