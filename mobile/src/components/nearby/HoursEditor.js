@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Card from '../Card.js';
-import ChipField from './ChipField.js';
+import ChipField from '../ChipField.js';
 import PeriodFields from './PeriodFields.js';
 
 const MODES = ['weekly', 'always', 'unknown'];
@@ -17,8 +17,8 @@ export default function HoursEditor({ form }) {
         control={form.control}
         name="hours.mode"
         label={t('hours.title')}
-        values={MODES}
-        getLabel={(value) => t(`hours.${value}`)}
+        showLabel={false}
+        options={MODES.map((value) => ({ value, label: t(`hours.${value}`) }))}
       />
       {mode === 'weekly' && <PeriodFields form={form} />}
     </Card>

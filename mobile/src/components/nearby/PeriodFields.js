@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Button from '../Button.js';
+import ChipField from '../ChipField.js';
 import TextField from '../TextField.js';
-import ChipField from './ChipField.js';
 
 /** The weekdays and times of each opening period. */
 export default function PeriodFields({ form }) {
@@ -41,8 +41,8 @@ export default function PeriodFields({ form }) {
             control={form.control}
             name={`hours.periods.${index}.weekdays`}
             label={t('hours.days')}
-            values={ALL_WEEKDAYS}
-            getLabel={(weekday) => t(`hours.weekdays.${weekday}`)}
+            showLabel={false}
+            options={ALL_WEEKDAYS.map((value) => ({ value, label: t(`hours.weekdays.${value}`) }))}
           />
           <View style={styles.times}>
             {renderTimeField(`hours.periods.${index}.opens`, t('hours.opens'))}
