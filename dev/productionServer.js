@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-async function waitForServerUrl(child) {
+export async function waitForServerUrl(child) {
   for await (const line of createInterface(child.stdout)) {
     const url = /listening on ([^"]+)/.exec(line)?.[1];
     if (url) return url;

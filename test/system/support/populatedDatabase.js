@@ -63,12 +63,8 @@ async function addDrafts(editor) {
   return drafts;
 }
 
-/**
- * Creates a database in which `users.owner` has every kind of row. Returns the `users`, the `ids` of the rows,
- * `startCopy()`, which starts a test system on a copy, and `discard()`.
- */
-export async function createPopulatedDatabase() {
-  const system = await startTestSystem();
+/** Adds one user of each role, and every kind of row for `users.owner`. Returns the `users` and the rows' `ids`. */
+export async function populateSystem(system) {
   const users = {
     owner: await createMember(system, { displayName: 'Айгерим' }),
     neighbour: await createMember(system),
@@ -85,11 +81,19 @@ export async function createPopulatedDatabase() {
   const clubIds = await addClubData(users, roomIds.photoId);
   await addPushDelivery(users.owner);
   const drafts = await addDrafts(users.editor);
+
+  return { users, ids: { ...roomIds, ...clubIds, drafts, ownerId: users.owner.id, neighbourId: users.neighbour.id } };
+}
+
+/** Returns the result of `populateSystem`, `startCopy()`, which starts a test system on a copy, and `discard()`. */
+export async function createPopulatedDatabase() {
+  const system = await startTestSystem();
+  const { users, ids } = await populateSystem(system);
   await system.freeze();
 
   return {
     users,
-    ids: { ...roomIds, ...clubIds, drafts, ownerId: users.owner.id, neighbourId: users.neighbour.id },
+    ids,
     async startCopy() {
       const copy = await startTestSystem({ template: system.database });
       await cp(system.photoFolder, copy.photoFolder, { recursive: true });
