@@ -33,6 +33,8 @@ async function searchQuestions(db, viewerId, filters, terms) {
   const tsquery = terms.map(({ text, isPrefix }) => (isPrefix ? `'${text}':*` : `'${text}'`)).join(' & ');
   const isMatch = sql`search_words @@ ${tsquery}::tsquery`;
   const conditions = buildConditions(viewerId, filters);
+  // One club is small enough to scan through its own index.
+  if (filters.clubId) return selectFeedPage(db, viewerId, sql`questions`, [...conditions, isMatch]);
 
   const recentQuestions = sql`(
     select * from questions where sequence_number < ${filters.cursor ?? MAX_CURSOR}

@@ -19,9 +19,3 @@ export function selectPage(db, orderedQuery, pageSize) {
            case when count(*) > ${size} then (array_agg(cursor))[${size}] end as "nextCursor"
     from (${orderedQuery} limit ${size} + 1) page`);
 }
-
-/** Builds `{ items, nextCursor }` from `rows` selected with a limit of `pageSize + 1`. */
-export function buildPage(rows, pageSize) {
-  const items = rows.slice(0, pageSize);
-  return { items, nextCursor: rows.length > pageSize ? items.at(-1).cursor : null };
-}
