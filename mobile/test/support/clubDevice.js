@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice, inDays } from './testDevice.js';
 
 const createPost = (fields) => ({
@@ -41,3 +42,9 @@ export function createClubDevice({ user, answers = [] } = {}) {
       sockets.emit(`thread:${question.id}`, event, { questionId: question.id, ...payload }),
   };
 }
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export const waitForRemoval = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
