@@ -6,6 +6,7 @@ alter table rooms
     translate(lower(normalize(name || ' ' || address) collate "kk-x-icu"), 'әəғқңөұүһіiё', 'аагкноуухиие')
   ) stored;
 
+create index on rooms (created_at desc, name, id);
 -- Editors look for duplicates among rooms of every status.
 create index on rooms using gist (earth_point);
 
