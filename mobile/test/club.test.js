@@ -47,9 +47,9 @@ test('returns to the club list after leaving a group', async () => {
   await pressControl('tab', 'Мои клубы');
   await pressControl('button', /Медеуский/);
 
-  await pressControl('button', 'Выйти из группы');
+  await pressControl('button', 'Выйти из клуба');
 
-  await screen.findByRole('button', { name: 'Найти группу района' });
+  await screen.findByRole('button', { name: 'Найти клуб района' });
   expect(screen.queryByText(/Медеуский/)).toBeNull();
 });
 

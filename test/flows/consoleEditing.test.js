@@ -39,7 +39,7 @@ test("a save over a colleague's version is refused, and merging keeps both edits
   await saveContentItem(colleague, card, { action: { ...card.data.action, kk: 'Әріптес түзетуі' } });
 
   await browser.button('Сохранить черновик').click();
-  await expect(browser.text(`Есть более новая версия от ${colleague.email}`)).toBeVisible();
+  await expect(browser.text(`Есть более новая версия. Автор: ${colleague.email}`)).toBeVisible();
   await expect(browser.field(ACTION)).toHaveValue('Моя правка');
 
   await browser.button('Объединить с моими правками').click();

@@ -39,7 +39,7 @@ test('a published 2027 rule set changes the calculator', async ({ system, openCo
 
 test('a rate of 40 in place of 0,4 is rejected at its field', async ({ system, openConsole }) => {
   const browser = await openConsole({ person: await system.person({ role: 'editor' }), path: 'rule-sets/create' });
-  const rate = browser.field('Размер от среднего дохода');
+  const rate = browser.field('Доля среднего дохода');
   await rate.fill('40');
   await clickAndConfirm(browser, 'Опубликовать');
 

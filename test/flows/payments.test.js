@@ -35,7 +35,7 @@ test(
     await expect(getPaymentRow(phone, 'maternity')).toContainText(/1\s360\s800\s₸.*6–13 января/);
     await expect(getPaymentRow(phone, 'birth_grant')).toContainText(/164\s350\s₸.*16–23 марта.*По правилам 2026 года/);
     await expect(getPaymentRow(phone, 'childcare')).toContainText(/129\s600\s₸.*17–24 марта/);
-    await expect(phone.text('Оценка · правила 2026.1')).toBeVisible();
+    await expect(phone.text('Примерный расчёт · правила 2026.1')).toBeVisible();
 
     await phone.button('Сохранить в профиль').click();
     await expect.poll(async () => Object.keys((await person.must.get('/me')).calculations)).toHaveLength(1);
@@ -111,7 +111,7 @@ test('keeps the saved amounts until the user recalculates with a newly published
   await expect(getPaymentRow(phone, 'birth_grant')).toContainText(/164\s350/);
 
   await phone.button(/Пересчитать/).click();
-  await expect(phone.text('Оценка · правила 2026.1, 2027.1')).toBeVisible();
+  await expect(phone.text('Примерный расчёт · правила 2026.1, 2027.1')).toBeVisible();
   await expect(getPaymentRow(phone, 'birth_grant')).toContainText(/190\s000/);
 });
 

@@ -1,8 +1,8 @@
 export default {
   guide: {
     search: 'Рецепт, есім, дәстүр',
-    suggestions: 'Қазір керек болады',
-    timely: 'Дәл уақыты',
+    suggestions: 'Қазір сізге керегі',
+    timely: 'Нағыз уақыты',
     section: 'Бөлім',
     groups: { essentials: 'Маңыздысы', family: 'Отбасы мен үй', reference: 'Керек кезде' },
     sections: {
@@ -51,7 +51,7 @@ export default {
     topic: 'Не мазалайды',
     topics: { pregnancy: 'Жүктілік', mother: 'Босанған соң', baby: 'Бөпе', recovery: 'Сіздің жағдайыңыз' },
     callAmbulance: '103-ке қоңырау шалу',
-    notLoaded: 'Белгілер тізімі әлі жүктелмеді. Бірдеңе алаңдатса, 103-ке қоңырау шалыңыз: оған интернет керек емес.',
+    notLoaded: 'Белгілер тізімі әлі жүктелмеді. Бір нәрсе алаңдатса, 103-ке қоңырау шалыңыз: оған интернет керек емес.',
   },
   recipes: {
     recipe: 'Рецепт',
@@ -106,7 +106,7 @@ export default {
   names: {
     name: 'Есім',
     search: 'Есім немесе мағынасы',
-    guides: 'Есім таңдауға кеңестер',
+    guides: 'Есім таңдау туралы кеңестер',
     all: 'Барлығы',
     favourites: 'Таңдаулылар',
     favourite: 'Таңдаулыларда: {{name}}',
@@ -147,7 +147,7 @@ export default {
     newItem: 'Жаңа тармақ',
     addItem: 'Тармақ қосу',
     editItem: 'Өзгерту немесе жою: {{text}}',
-    noItems: 'Алғашқы тармақты төмендегі жолға жазыңыз.',
+    noItems: 'Алғашқы тармақты төмендегі өріске жазыңыз.',
     itemCount_one: '{{count}} тармақ',
     itemCount_other: '{{count}} тармақ',
     progress: 'Дайыны: {{done}} / {{total}}',
