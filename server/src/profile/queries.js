@@ -64,6 +64,9 @@ export async function countRecords(db, userId, collection) {
   return count;
 }
 
+/** Waits for the user's writes in progress, and blocks new ones until the transaction ends. */
+export const lockUser = (db, userId) => db.run(sql`select from users where id = ${userId} for no key update`);
+
 export const deleteUser = (db, userId) =>
   db.run(sql`
     with limits as (delete from rate_limits where key like '%:' || ${userId})

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { perHour } from '../http/rateLimit.js';
 import { orNotFound } from '../http/validate.js';
 import { userChannel } from '../realtime/createRealtime.js';
-import { deleteUser, readSnapshot } from './queries.js';
+import { deleteUser, lockUser, readSnapshot } from './queries.js';
 import { saveChanges } from './saveChanges.js';
 
 export const profileRoutes = [
@@ -33,6 +33,7 @@ export const profileRoutes = [
     query: z.object({ erasePosts: z.stringbool().default(false) }),
     async handle(context) {
       const { db, user, features, realtime, afterCommit } = context;
+      await lockUser(db, user.id);
       for (const feature of features) await feature.onAccountDelete?.(context);
       await deleteUser(db, user.id);
       afterCommit(() => realtime.disconnect(userChannel(user.id)));
