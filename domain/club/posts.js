@@ -7,6 +7,7 @@ export const QUESTION_TOPICS = ['birth', 'feeding', 'sleep', 'solids', 'other'];
 export const QUESTION_TITLE_MAX = 120;
 export const POST_BODY_MAX = 3000;
 export const MAX_ANSWERS_PER_QUESTION = 1000;
+export const MAX_BLOCKS_PER_KIND = 500;
 
 export const questionFormSchema = z.strictObject({
   title: z

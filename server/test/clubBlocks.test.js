@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { MAX_BLOCKS_PER_KIND } from '@botam/domain';
+import sql from 'sql-template-tag';
 import { findFeedItem, getThread, postAnswer, postQuestion, setBlock, setMembership } from '../../dev/club.js';
 import { startTestSystem } from '../../dev/testSystem.js';
 import { createMembers, joinThread, listNoticeKinds, waitForEvent } from './support/club.js';
@@ -83,4 +85,18 @@ test('lists blocked users by name and blocked threads by title', async () => {
 test("rejects a block of the user's own account with 403", async () => {
   const { viewer } = await createBlock();
   assert.equal((await viewer.put(`/me/blocks/user/${viewer.id}`, { blocked: true })).status, 403);
+});
+
+test('rejects a block over the limit, so that the block list stays bounded', async () => {
+  const [viewer, other] = await createMembers(system, 'Айгерим', 'Дана');
+  await system.db.run(sql`
+    with blocked as (
+      insert into users (email, created_at)
+      select gen_random_uuid(), now() from generate_series(1, ${MAX_BLOCKS_PER_KIND})
+      returning id
+    )
+    insert into user_blocks (user_id, target_id, created_at) select ${viewer.id}, id, now() from blocked`);
+  const { body } = await viewer.put(`/me/blocks/user/${other.id}`, { blocked: true });
+
+  assert.equal(body.error?.code, 'too_many_records');
 });

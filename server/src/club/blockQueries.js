@@ -14,6 +14,11 @@ export const insertBlock = (db, userId, { kind, id }, now) =>
     select ${userId}, id, ${now} from ${TABLES[kind].targets} where id = ${id} for key share
     on conflict do nothing`);
 
+export async function countBlocks(db, userId, kind) {
+  const { count } = await db.one(sql`select count(*)::int from ${TABLES[kind].blocks} where user_id = ${userId}`);
+  return count;
+}
+
 export const deleteBlock = (db, userId, { kind, id }) =>
   db.run(sql`delete from ${TABLES[kind].blocks} where user_id = ${userId} and target_id = ${id}`);
 

@@ -1,8 +1,19 @@
-import { Refusal } from '@botam/domain';
+import { MAX_BLOCKS_PER_KIND, Refusal } from '@botam/domain';
 import * as z from 'zod';
 import { perDay } from '../http/rateLimit.js';
 import { idParams } from '../http/validate.js';
-import { BLOCK_KINDS, deleteBlock, insertBlock, listBlocks } from './blockQueries.js';
+import { BLOCK_KINDS, countBlocks, deleteBlock, insertBlock, listBlocks } from './blockQueries.js';
+
+async function setBlock({ db, user, params, body, now }) {
+  if (params.id === user.id) throw new Refusal('forbidden');
+  if (!body.blocked) {
+    await deleteBlock(db, user.id, params);
+    return;
+  }
+
+  await insertBlock(db, user.id, params, now);
+  if ((await countBlocks(db, user.id, params.kind)) > MAX_BLOCKS_PER_KIND) throw new Refusal('too_many_records');
+}
 
 export const blockRoutes = [
   {
@@ -19,9 +30,6 @@ export const blockRoutes = [
     body: z.strictObject({ blocked: z.boolean() }),
     queued: true,
     limit: perDay('blocks', 200),
-    handle({ db, user, params, body, now }) {
-      if (params.id === user.id) throw new Refusal('forbidden');
-      return body.blocked ? insertBlock(db, user.id, params, now) : deleteBlock(db, user.id, params);
-    },
+    handle: setBlock,
   },
 ];

@@ -66,6 +66,7 @@ export const noticeRoutes = [
     access: 'account',
     params: tokenParams,
     body: noticeIdsSchema,
+    limit: perHour('notice-deliveries', 1000),
     async handle(context) {
       const { db, user, body } = context;
       const token = await requirePushToken(context);
