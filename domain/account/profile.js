@@ -7,7 +7,7 @@ export const THEMES = ['system', 'light', 'dark'];
 export const DISPLAY_NAME_MAX = 30;
 
 // Other mothers see this name, so it must not be her phone number or email address.
-export const displayNameField = requiredText(DISPLAY_NAME_MAX)
+const displayNameField = requiredText(DISPLAY_NAME_MAX)
   .min(2)
   .refine((name) => !/@|(?:\d[\s()-]*){7}/.test(name), 'name_is_contact');
 

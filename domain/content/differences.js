@@ -1,5 +1,5 @@
+import { mapValues } from '../mapValues.js';
 import { DRAFT_SCHEMAS } from './drafts.js';
-import { mapFields } from './fields.js';
 
 // A list is compared as one value, because its rows have no identity.
 const isGroup = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
@@ -16,7 +16,7 @@ export const listDifferences = (kind, before, after) =>
   compareValues(DRAFT_SCHEMAS[kind].parse(before), DRAFT_SCHEMAS[kind].parse(after), []);
 
 function mergeValues(base, local, remote) {
-  if (isGroup(base)) return mapFields(base, (value, key) => mergeValues(value, local[key], remote[key]));
+  if (isGroup(base)) return mapValues(base, (value, key) => mergeValues(value, local[key], remote[key]));
   return isEqual(base, local) ? remote : local;
 }
 

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { toTypedDate } from '../input/date.js';
 import { optionalText } from '../input/fields.js';
-import { CONTENT_FIELDS, mapFields } from './fields.js';
+import { mapValues } from '../mapValues.js';
+import { CONTENT_FIELDS } from './fields.js';
 import { CONTENT_KINDS } from './kinds.js';
 import { parseTypedDateOrMonth, parseTypedNumber } from './typedValues.js';
 
@@ -34,22 +35,22 @@ const SCHEMA_BUILDERS = {
   group: ({ fields }) => buildDraftSchema(fields).prefault({}),
 };
 
-const buildDraftSchema = (fields) => z.object(mapFields(fields, (field) => SCHEMA_BUILDERS[field.type](field)));
+const buildDraftSchema = (fields) => z.object(mapValues(fields, (field) => SCHEMA_BUILDERS[field.type](field)));
 
 /** For each kind, a schema that accepts incomplete data, fills in missing fields and drops unknown ones. */
-export const DRAFT_SCHEMAS = mapFields(CONTENT_FIELDS, buildDraftSchema);
+export const DRAFT_SCHEMAS = mapValues(CONTENT_FIELDS, buildDraftSchema);
 
 /** Converts form values or request data into what is stored. Empty list rows and `signOff` are dropped. */
 export function normalizeDraft(kind, values) {
   const parsed = DRAFT_SCHEMAS[kind].parse(values);
-  const draft = mapFields(CONTENT_FIELDS[kind], ({ type }, name) =>
+  const draft = mapValues(CONTENT_FIELDS[kind], ({ type }, name) =>
     type === 'list' ? parsed[name].filter(({ kk, ru }) => kk || ru) : parsed[name],
   );
   return CONTENT_KINDS[kind].schema.safeParse(draft).data ?? draft;
 }
 
 function formatFormValue({ type, fields }, value) {
-  if (type === 'group') return mapFields(fields, (field, name) => formatFormValue(field, value[name]));
+  if (type === 'group') return mapValues(fields, (field, name) => formatFormValue(field, value[name]));
   if (value === null) return '';
   if (typeof value === 'number') return String(value).replace('.', ',');
   if (type === 'date' && parseTypedDateOrMonth(value) === value) return toTypedDate(value);

@@ -1,4 +1,5 @@
 import { WEEK_KEYS } from '../journey/weeks.js';
+import { mapValues } from '../mapValues.js';
 import { RULE_SET_PARAMETERS } from '../payments/ruleSet.js';
 import { VACCINE_TIME_UNITS } from '../vaccines/vaccine.js';
 import { ALLERGENS, ARTICLE_SECTIONS, NAME_ORIGINS, NAME_SEXES, TEXTURES } from './schemas.js';
@@ -12,13 +13,9 @@ const defineChoice = (options, initial = null) => ({ type: 'choice', options, in
 
 const WEEK_RANGE = { from: defineChoice(WEEK_KEYS, WEEK_KEYS[0]), to: defineChoice(WEEK_KEYS, WEEK_KEYS.at(-1)) };
 
-/** Returns an object with the keys of `fields` and the values `transform(field, name)`. */
-export const mapFields = (fields, transform) =>
-  Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, transform(field, name)]));
-
-const PARAMETER_GROUPS = mapFields(RULE_SET_PARAMETERS, (parameters) => ({
+const PARAMETER_GROUPS = mapValues(RULE_SET_PARAMETERS, (parameters) => ({
   type: 'group',
-  fields: mapFields(parameters, (parameter) => ({ ...NUMBER, ...parameter })),
+  fields: mapValues(parameters, (parameter) => ({ ...NUMBER, ...parameter })),
 }));
 
 /**

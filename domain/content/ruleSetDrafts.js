@@ -1,6 +1,6 @@
 import { estimatePayments, PAYMENT_KINDS } from '../payments/estimate.js';
-import { compareRuleVersions, latestRuleSet } from '../payments/latestRuleSet.js';
 import { ruleSetSchema } from '../payments/ruleSet.js';
+import { compareRuleVersions, findLatestRuleSet } from '../payments/ruleVersions.js';
 
 const INSURED = { employment: 'employee', contributionMonths: 24, birthType: 'normal' };
 
@@ -47,5 +47,5 @@ export function compareRuleSet(draft, publishedRuleSets) {
     name,
     payments: compareAmounts({ ...inputs, date: `${ruleSet.year}-07-01` }, earlier, [...earlier, ruleSet]),
   }));
-  return { samples, previous: latestRuleSet(earlier), successor: latestRuleSet(laterEditions) };
+  return { samples, previous: findLatestRuleSet(earlier), successor: findLatestRuleSet(laterEditions) };
 }

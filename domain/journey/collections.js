@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { calendarDate, optionalText, timestamp, uuid } from '../input/fields.js';
 
-export const SEXES = ['unset', 'f', 'm'];
+const SEXES = ['unset', 'f', 'm'];
 export const MAX_BABIES = 5;
-export const BABY_NAME_MAX = 40;
+const BABY_NAME_MAX = 40;
 
 export const babyDetails = z.strictObject({ name: optionalText(BABY_NAME_MAX), sex: z.enum(SEXES) });
 

@@ -2,7 +2,7 @@ import { addDays, daysBetween, monthsAndDaysBetween } from '../time/calendar.js'
 import { LAST_BABY_WEEK, pregnancyWeek, weekKey } from './weeks.js';
 
 export const TERM_DAYS = 280;
-export const DAYS_FROM_WEEK_30 = 70;
+const DAYS_FROM_WEEK_30 = 70;
 export const MAX_OVERDUE_DAYS = 14;
 export const FIRST_YEAR_DAYS = 365;
 export const JOURNEY_DAYS = 500;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { daysBetween } from '../time/calendar.js';
 
-export const FIRST_WEEK = 30;
+const FIRST_WEEK = 30;
 export const LAST_WEEK = 42;
 export const LAST_BABY_WEEK = 52;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** The socket channel on which moderators hear that the queue changed. Channel ids are UUIDs, so it uses the nil one. */
+/** The socket channel of 'moderation:changed' events. Channel ids are UUIDs, so it uses the nil one. */
 export const MODERATION_CHANNEL = 'moderation:00000000-0000-0000-0000-000000000000';
 
 /** Ban reasons are codes, so that the app can show them in the banned user's language. */

@@ -1,7 +1,7 @@
 import { getApplicationPeriod } from './application.js';
 import { createStep, roundUpProduct, sumAmounts } from './arithmetic.js';
 import { calculateAverageBase } from './base.js';
-import { findRuleSet, getYear } from './latestRuleSet.js';
+import { findRuleSet, getYear } from './ruleVersions.js';
 import { buildYearlyPeriods, getFirstFullMonthYear, getTransferWindow } from './schedule.js';
 
 const CHILD_ORDER_FIELDS = { 1: 'firstChildMrp', 2: 'secondChildMrp', 3: 'thirdChildMrp' };

@@ -1,6 +1,6 @@
 import { listChildPayments } from './childPayments.js';
-import { compareRuleVersions, findRuleSet, getYear } from './latestRuleSet.js';
 import { findLeaveStart, LEAVE_PAYMENT_KINDS, listLeavePayments } from './leavePayments.js';
+import { compareRuleVersions, findRuleSet, getYear } from './ruleVersions.js';
 import { summarizePayments } from './schedule.js';
 
 export const PAYMENT_KINDS = [...LEAVE_PAYMENT_KINDS, 'birth_grant', 'childcare', 'large_family'];

@@ -2,7 +2,7 @@ import { addDays } from '../time/calendar.js';
 import { getApplicationPeriod } from './application.js';
 import { createStep, roundUpProduct } from './arithmetic.js';
 import { calculateAverageBase } from './base.js';
-import { findRuleSet, getYear } from './latestRuleSet.js';
+import { findRuleSet, getYear } from './ruleVersions.js';
 import { getTransferWindow } from './schedule.js';
 
 export const LEAVE_PAYMENT_KINDS = ['maternity', 'maternity_top_up'];

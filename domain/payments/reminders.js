@@ -1,8 +1,8 @@
 import { addDays } from '../time/calendar.js';
 import { getApplicationPeriod } from './application.js';
-import { findRuleSet, getYear } from './latestRuleSet.js';
 import { findLeaveStart, LEAVE_PAYMENT_KINDS } from './leavePayments.js';
 import { findRelatedStage } from './relatedStage.js';
+import { findRuleSet, getYear } from './ruleVersions.js';
 
 const DAYS_AFTER_OPENING = 7;
 const DAYS_BEFORE_DEADLINE = [30, 3];
@@ -42,7 +42,7 @@ export function listRequestReminders(request, { records, ruleSets, today }) {
 }
 
 /** The planner's source. All requests share one `key`, so payments with the same date give one notification. */
-export function paymentReminders({ records, library, stage, today }) {
+export function listPaymentReminders({ records, library, stage, today }) {
   if (!records.profile.notifyPayments || stage.kind === 'ended') return [];
   return Object.values(records.paymentReminders)
     .flatMap((request) => listRequestReminders(request, { records, ruleSets: library['rule-sets'], today }))

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { mapValues } from '../mapValues.js';
 
 const defineUnit = (unit, step) => (min, max) => ({ unit, step, min, max });
 
@@ -65,9 +66,6 @@ export const RULE_SET_PARAMETERS = {
     transferMaxDays: days(0, 60),
   },
 };
-
-const mapValues = (object, transform) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
 
 const buildParameterSchema = ({ step, min, max }) => z.number().min(min).max(max).multipleOf(step);
 

@@ -1,7 +1,7 @@
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addDays, addMonths, fromLocalDate, toLocalDate } from '../time/calendar.js';
 import { sumAmounts } from './arithmetic.js';
-import { findRuleSet, getYear } from './latestRuleSet.js';
+import { findRuleSet, getYear } from './ruleVersions.js';
 
 const MONTHS_PER_YEAR = 12;
 

@@ -1,16 +1,16 @@
 import { listNewWeekReminders, listWeek30Reminders } from '../journey/reminders.js';
 import { stageOf } from '../journey/stage.js';
-import { paymentReminders } from '../payments/reminders.js';
+import { listPaymentReminders } from '../payments/reminders.js';
 import { instantInAlmaty, todayInAlmaty } from '../time/almaty.js';
 import { listVaccineReminders } from '../vaccines/reminders.js';
 
 const REMINDER_TIME = '10:00';
 
 // iOS keeps 64 pending notifications, and not always the soonest.
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 /** Each source returns candidates as `{ kind, key, date, link }`. Past dates and duplicates are allowed. */
-const SOURCES = [listWeek30Reminders, listNewWeekReminders, listVaccineReminders, paymentReminders];
+const SOURCES = [listWeek30Reminders, listNewWeekReminders, listVaccineReminders, listPaymentReminders];
 
 /**
  * Returns the reminders after `now` as `{ id, kind, at, link }`, soonest first. `awaitedDueDate` is the due date of a

@@ -1,8 +1,10 @@
 import { MAX_ANSWERS_PER_QUESTION } from '@botam/domain';
 import sql from 'sql-template-tag';
-import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage, THREAD_PAGE_SIZE } from './paging.js';
+import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
 import { selectPostColumns } from './postColumns.js';
 import { ANSWER_BLOCKER_IDS, isAnswerVisible, isQuestionVisible, isThreadVisible } from './visibility.js';
+
+const THREAD_PAGE_SIZE = 100;
 
 // The same for every viewer, so that one socket event serves the whole thread.
 const ANSWER_COLUMNS = sql`
@@ -99,7 +101,7 @@ export function listOwnAnswers(db, userId, cursor = MAX_CURSOR) {
     from answers a join questions q on q.id = a.question_id
     where a.user_id = ${userId} and a.sequence_number < ${cursor}
     order by a.sequence_number desc`;
-  return selectPage(db, query, LIST_PAGE_SIZE);
+  return selectPage(db, query);
 }
 
 /** For moderators only: `authorId` is the real author. */

@@ -1,11 +1,11 @@
 import { newAnswerSchema, Refusal } from '@botam/domain';
 import * as z from 'zod';
+import { cursorQuery } from '../db/cursorPages.js';
 import { perDay, perHour } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { findVisibleAnswer, listOwnAnswers, updateThanks } from './answerQueries.js';
 import { createAnswer } from './createPosts.js';
 import { deleteOwnAnswers } from './deletePosts.js';
-import { cursorQuery } from './paging.js';
 import { emitToThread } from './threadEvents.js';
 
 async function setThanks(context) {

@@ -1,6 +1,6 @@
 import { parseQuestionSearch } from '@botam/domain';
 import sql, { join, raw } from 'sql-template-tag';
-import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from './paging.js';
+import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
 import { selectQuestionColumns } from './questionQueries.js';
 import { countVisibleAnswers, isQuestionVisible } from './visibility.js';
 
@@ -22,7 +22,7 @@ function selectFeedPage(db, viewerId, source, conditions) {
     from ${source} q
     where ${join(conditions, ' and ')}
     order by q.sequence_number desc`;
-  return selectPage(db, query, LIST_PAGE_SIZE);
+  return selectPage(db, query);
 }
 
 /**

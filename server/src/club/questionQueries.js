@@ -1,6 +1,6 @@
 import { extractSearchWords } from '@botam/domain';
 import sql from 'sql-template-tag';
-import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from './paging.js';
+import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
 import { selectPostColumns } from './postColumns.js';
 import { countVisibleAnswers, isThreadVisible } from './visibility.js';
 
@@ -31,7 +31,7 @@ export function listOwnQuestions(db, userId, cursor = MAX_CURSOR) {
     from questions q
     where q.user_id = ${userId} and not q.deleted and q.sequence_number < ${cursor}
     order by q.sequence_number desc`;
-  return selectPage(db, query, LIST_PAGE_SIZE);
+  return selectPage(db, query);
 }
 
 /** Erases the text of one question of `userId`, or of all of them without `questionId`. Returns `{ id }` rows. */

@@ -1,12 +1,12 @@
 import { clubIdField, newQuestionSchema, optionalText, QUESTION_SEARCH_MAX, QUESTION_TOPICS } from '@botam/domain';
 import * as z from 'zod';
+import { cursorQuery } from '../db/cursorPages.js';
 import { perDay } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { listAnswers } from './answerQueries.js';
 import { createQuestion } from './createPosts.js';
 import { deleteOwnQuestions } from './deletePosts.js';
 import { listQuestions } from './feedQueries.js';
-import { cursorQuery } from './paging.js';
 import { findThreadQuestion, listOwnQuestions } from './questionQueries.js';
 
 const feedQuery = cursorQuery.extend({

@@ -1,5 +1,6 @@
 import { CONTENT_FIELDS, foldForSearch } from '@botam/domain';
 import sql from 'sql-template-tag';
+import { selectNumberedPage } from '../db/numberedPages.js';
 
 const STATUS = sql`
   case when i.published_version = i.latest_version then 'published'
@@ -37,20 +38,13 @@ function buildFilter(kind, { q, status, section }) {
 }
 
 /** Returns one page as `{ items, total }`. The `data` of each item omits its Markdown fields. */
-export async function listItems(db, kind, query) {
+export function listItems(db, kind, query) {
   const fields = CONTENT_FIELDS[kind];
   const markdownFields = Object.keys(fields).filter((name) => fields[name].type === 'markdown');
-  const filter = buildFilter(kind, query);
-
-  const [items, { total }] = await Promise.all([
-    db.all(sql`
-      select ${ITEM_COLUMNS}, v.data - ${markdownFields}::text[] as data
-      from ${LATEST_VERSIONS} where ${filter}
-      order by ${buildSortKey(kind, query)} ${query.order === 'DESC' ? sql`desc` : sql`asc`}, i.id
-      limit ${query.perPage} offset ${(query.page - 1) * query.perPage}`),
-    db.one(sql`select count(*)::int as total from ${LATEST_VERSIONS} where ${filter}`),
-  ]);
-  return { items, total };
+  const columns = sql`${ITEM_COLUMNS}, v.data - ${markdownFields}::text[] as data`;
+  const source = sql`from ${LATEST_VERSIONS} where ${buildFilter(kind, query)}`;
+  const order = sql`${buildSortKey(kind, query)} ${query.order === 'DESC' ? sql`desc` : sql`asc`}, i.id`;
+  return selectNumberedPage(db, { columns, source, order }, query);
 }
 
 export const findItemByKey = (db, kind, key) =>

@@ -7,6 +7,7 @@ import {
   uuid,
 } from '@botam/domain';
 import * as z from 'zod';
+import { buildPageQuery } from '../db/numberedPages.js';
 
 export const versionField = z.int32().min(1);
 
@@ -21,13 +22,11 @@ export const bulkPublishBody = z.object({
     .max(MAX_CONTENT_PAGE_SIZE),
 });
 
-export const listQuery = z.object({
+export const listQuery = buildPageQuery({ defaultSize: MAX_CONTENT_PAGE_SIZE, maxSize: MAX_CONTENT_PAGE_SIZE }).extend({
   q: optionalText(500).default(''),
   status: z.enum([...CONTENT_STATUSES, 'unsigned']).optional(),
   section: z.enum(ARTICLE_SECTIONS).optional(),
   language: z.enum(LANGUAGES).default('ru'),
   sort: z.enum(['title', 'updatedAt']).default('title'),
   order: z.enum(['ASC', 'DESC']).default('ASC'),
-  page: z.coerce.number().int().min(1).max(100_000).default(1),
-  perPage: z.coerce.number().int().min(1).max(MAX_CONTENT_PAGE_SIZE).default(MAX_CONTENT_PAGE_SIZE),
 });

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { CONTENT_KINDS, latestRuleSet } from '@botam/domain';
+import { CONTENT_KINDS, findLatestRuleSet } from '@botam/domain';
 import * as z from 'zod';
 import { orNotFound } from '../http/validate.js';
 import { readStamps } from './queries.js';
@@ -57,7 +57,7 @@ export const libraryRoutes = [
     params: z.object({ year: z.coerce.number().int() }),
     async handle({ db, params }) {
       const { items } = await readShelf(db, 'rule-sets');
-      return orNotFound(latestRuleSet(items.filter(({ year }) => year === params.year)));
+      return orNotFound(findLatestRuleSet(items.filter(({ year }) => year === params.year)));
     },
   },
 ];

@@ -1,5 +1,5 @@
 import { banSchema, Refusal } from '@botam/domain';
-import { cursorQuery } from '../club/paging.js';
+import { cursorQuery } from '../db/cursorPages.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { userChannel } from '../realtime/createRealtime.js';
 import { emitModerationChanged } from './channel.js';

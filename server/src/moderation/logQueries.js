@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from '../club/paging.js';
+import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
 
 export const insertLogEntry = (db, { action, moderatorId = null, userId, target = {}, reason = null, now }) =>
   db.run(sql`
@@ -31,5 +31,4 @@ export const listLogEntries = (db, cursor = MAX_CURSOR) =>
     from moderation_log entry
     where id < ${cursor}
     order by id desc`,
-    LIST_PAGE_SIZE,
   );

@@ -1,6 +1,6 @@
 import { decisionSchema, listAllowedDecisions, POST_TYPES, Refusal, uuid } from '@botam/domain';
 import * as z from 'zod';
-import { cursorQuery } from '../club/paging.js';
+import { cursorQuery } from '../db/cursorPages.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { emitModerationChanged } from './channel.js';
 import { insertLogEntry, listLogEntries } from './logQueries.js';

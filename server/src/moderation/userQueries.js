@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { LIST_PAGE_SIZE, MAX_CURSOR, selectPage } from '../club/paging.js';
+import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
 
 // Moderators receive only these columns of a user: no contacts, district or stage.
 export const findUsers = (db, ids) =>
@@ -27,5 +27,4 @@ export const listBans = (db, cursor = MAX_CURSOR) =>
     ) entry
     where u.banned and entry.id < ${cursor}
     order by entry.id desc`,
-    LIST_PAGE_SIZE,
   );

@@ -9,7 +9,7 @@ import { isAnswerVisible, isThreadVisible } from '../club/visibility.js';
 const selectNotices = (userId, condition) => sql`
   select n.id::float8, n.kind, n.target_id as "targetId", n.source_type as "sourceType", n.is_read as "isRead",
          n.created_at as "createdAt",
-         coalesce(q.title, (select name from rooms where id = n.target_id)) as "targetTitle"
+         coalesce(nullif(q.title, ''), (select name from rooms where id = n.target_id)) as "targetTitle"
   from notices n
   left join questions q on q.id = n.target_id and ${isThreadVisible(userId)}
   left join answers a on a.id = n.source_id and a.question_id = q.id and ${isAnswerVisible(userId)}

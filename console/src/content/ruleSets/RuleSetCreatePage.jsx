@@ -1,4 +1,4 @@
-import { latestRuleSet, startRuleSet } from '@botam/domain';
+import { findLatestRuleSet, startRuleSet } from '@botam/domain';
 import { useLocation } from 'react-router-dom';
 import { useApiQuery } from '../../api/useApiQuery.js';
 import { createItem } from '../editor/createItem.js';
@@ -7,7 +7,7 @@ import EditorFallback from '../editor/EditorFallback.jsx';
 
 function buildInitialData(items, searchParams) {
   const published = items.filter(({ status }) => status === 'published').map(({ data }) => data);
-  const source = items.find(({ id }) => id === searchParams.get('from'))?.data ?? latestRuleSet(published);
+  const source = items.find(({ id }) => id === searchParams.get('from'))?.data ?? findLatestRuleSet(published);
   const year = Number(searchParams.get('year')) || (source && source.year + 1);
   if (!year) return {};
 

@@ -6,9 +6,10 @@ export function compareRuleVersions(first, second) {
 }
 
 /** Returns the rule set with the highest version, or undefined when `ruleSets` is empty. */
-export const latestRuleSet = (ruleSets) => [...ruleSets].sort((a, b) => compareRuleVersions(b.version, a.version))[0];
+export const findLatestRuleSet = (ruleSets) =>
+  [...ruleSets].sort((a, b) => compareRuleVersions(b.version, a.version))[0];
 
 /** Returns the latest rule set of `year`, else of the newest earlier year, else undefined. */
-export const findRuleSet = (ruleSets, year) => latestRuleSet(ruleSets.filter((ruleSet) => ruleSet.year <= year));
+export const findRuleSet = (ruleSets, year) => findLatestRuleSet(ruleSets.filter((ruleSet) => ruleSet.year <= year));
 
 export const getYear = (dateOrVersion) => Number(dateOrVersion.slice(0, 4));
