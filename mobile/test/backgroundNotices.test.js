@@ -1,11 +1,11 @@
-import { patchProfile } from '@botam/domain';
+import { patchProfile, patchRecord } from '@botam/domain';
 import { waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { checkNoticesInBackground } from '../platform/backgroundNotices.js';
 import { addNoticeRoutes, getShownNotifications, QUESTION_ID } from './support/noticeRoutes.js';
-import { createTestDevice, startCore } from './support/testDevice.js';
+import { createTestDevice, inDays, startCore } from './support/testDevice.js';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -24,12 +24,12 @@ async function setUpTask(options) {
   return { device, runTask: defineTask.mock.lastCall[1] };
 }
 
-/** Leaves `fields` in the stored outbox, as a change made offline before the app was closed. */
-async function queueProfileChange(device, fields) {
+/** Leaves `change` in the stored outbox, as if made offline before the app was closed. */
+async function queueChange(device, change) {
   device.setOnline(false);
   const core = await startCore(device);
   const { records, outbox } = core.session.getState().account;
-  await records.change([patchProfile(fields)]);
+  await records.change([change]);
   await waitFor(() => expect(outbox.getState().entries[0].attempts).toBe(1));
   core.close();
   device.setOnline(true);
@@ -83,7 +83,7 @@ test('replaces the notification when the acknowledgement had failed', async () =
 
 test('neither sends the outbox nor writes to storage', async () => {
   const { device, runTask } = await setUpTask();
-  await queueProfileChange(device, { theme: 'dark' });
+  await queueChange(device, patchProfile({ theme: 'dark' }));
   const expectedValues = new Map(device.services.storage.values);
 
   await runTask();
@@ -94,7 +94,17 @@ test('neither sends the outbox nor writes to storage', async () => {
 
 test('respects a notifyClub change that is still in the outbox', async () => {
   const { device, runTask } = await setUpTask();
-  await queueProfileChange(device, { notifyClub: false });
+  await queueChange(device, patchProfile({ notifyClub: false }));
+
+  await runTask();
+
+  expect(getShownNotifications(device)).toEqual([]);
+});
+
+test('shows no answer after a pregnancy has ended offline', async () => {
+  const { device, runTask } = await setUpTask({ user: { dueDate: inDays(50) } });
+  const [pregnancyId] = Object.keys(device.account.snapshot.pregnancies);
+  await queueChange(device, patchRecord('pregnancies', pregnancyId, { status: 'ended' }));
 
   await runTask();
 

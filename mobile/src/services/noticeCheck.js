@@ -8,14 +8,14 @@ import { areaOf } from './account.js';
 import { deliverNotices } from './noticeDelivery.js';
 import { entryFiles } from './outbox/entryFiles.js';
 
-/** Returns the stored profile with its unsent changes applied, or null when no snapshot is stored. */
-async function readProfile(area) {
+/** Returns the stored records with their unsent changes applied, or null when no snapshot is stored. */
+async function readRecords(area) {
   const snapshot = await readSnapshot(area);
   if (!snapshot) return null;
   const changes = (await entryFiles(area).readAll())
     .filter(({ kind, state }) => kind === 'changes' && state !== 'failed')
     .flatMap(({ payload }) => payload.changes);
-  return applyChanges(snapshot, changes).profile;
+  return applyChanges(snapshot, changes);
 }
 
 /**
@@ -30,13 +30,13 @@ export async function runNoticeCheck(services, platform) {
 
   await deliverNotices({
     http: createHttp(services, { getToken: () => session.token, onReach: () => {} }),
-    push: services.push,
+    services,
     i18n: createI18n(services.language),
     installId,
     platform,
-    async getProfile() {
+    async getRecords() {
       const isSignedIn = (await readDevice()).session?.token === session.token;
-      return isSignedIn ? readProfile(areaOf(storage, session.userId)) : null;
+      return isSignedIn ? readRecords(areaOf(storage, session.userId)) : null;
     },
   });
 }

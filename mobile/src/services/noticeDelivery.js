@@ -1,5 +1,6 @@
-import { getNoticeLink, groupNotices } from '@botam/domain';
+import { getNoticeLink, groupNotices, stageOf, todayInAlmaty } from '@botam/domain';
 import { fetchUndeliveredNotices, postDeliveries, putPushToken } from '../api/notices.js';
+import { filterVisibleNotices } from './noticeVisibility.js';
 
 /** The server answers 404 until `installId` is bound to the current session, which happens once per sign-in. */
 async function fetchWithRegistration(http, installId, platform) {
@@ -24,18 +25,20 @@ const buildNotification = (notice, t) => ({
  * Shows the notices that this install has not received, then acknowledges them. If the acknowledgement is lost, the
  * next run replaces each notification by id instead of duplicating it.
  *
- * `getProfile` is called after the fetch. It returns null if the account has signed out in the meantime.
+ * `getRecords` is called after the fetch. It returns null if the account has signed out in the meantime.
  */
-export async function deliverNotices({ http, push, i18n, installId, platform, getProfile }) {
+export async function deliverNotices({ http, services: { push, clock }, i18n, installId, platform, getRecords }) {
   const notices = await fetchWithRegistration(http, installId, platform);
   if (notices.length === 0) return;
   const permission = await push.permission();
-  const profile = await getProfile();
-  if (!profile) return;
+  const records = await getRecords();
+  if (!records) return;
 
+  const { profile } = records;
+  const visibleNotices = filterVisibleNotices(notices, stageOf(records, todayInAlmaty(clock.now())).kind);
   if (profile.notifyClub && permission === 'granted') {
     const t = i18n.getFixedT(profile.language);
-    for (const group of groupNotices(notices).reverse()) await push.scheduleLocal(buildNotification(group, t));
+    for (const group of groupNotices(visibleNotices).reverse()) await push.scheduleLocal(buildNotification(group, t));
   }
   const ids = notices.map(({ id }) => id);
   await postDeliveries(http, installId, ids);

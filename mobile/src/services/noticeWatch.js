@@ -10,11 +10,11 @@ export function watchNotices({ services, device, i18n, queryClient, reportFault 
   const deliverSerially = oneAtATime(() =>
     deliverNotices({
       http: account.http,
-      push: services.push,
+      services,
       i18n,
       installId: device.getState().installId,
       platform,
-      getProfile: () => (account.getToken() ? account.records.getState().profile : null),
+      getRecords: () => (account.getToken() ? account.records.getState() : null),
     }),
   );
 
