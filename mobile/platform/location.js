@@ -4,23 +4,30 @@ import * as Location from 'expo-location';
 // Indoors a fix can take minutes, and getCurrentPositionAsync has no limit of its own.
 const FIX_TIMEOUT_MS = 10_000;
 
-async function locate() {
+let hasRequestedPermission = false;
+
+async function readPosition() {
   const recent = await Location.getLastKnownPositionAsync({ maxAge: MINUTE_MS, requiredAccuracy: 100 });
   return recent ?? Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
 }
 
 export const location = {
-  permission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  /** Android reports an expired "Only this time" grant as 'denied', so each process may ask once while it can. */
+  async permission() {
+    const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    return status === 'denied' && canAskAgain && !hasRequestedPermission ? 'undetermined' : status;
+  },
 
   async current() {
+    hasRequestedPermission = true;
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) throw new Refusal('location_denied');
 
     return new Promise((resolve, reject) => {
-      const giveUp = () => reject(new Refusal('location_unavailable'));
-      const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
-      locate()
-        .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }), giveUp)
+      const handleFailure = () => reject(new Refusal('location_unavailable'));
+      const timer = setTimeout(handleFailure, FIX_TIMEOUT_MS);
+      readPosition()
+        .then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }), handleFailure)
         .finally(() => clearTimeout(timer));
     });
   },

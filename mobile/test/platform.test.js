@@ -11,6 +11,7 @@ jest.mock('@react-native-firebase/app', () => ({ getApps: () => [{}] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: () => ({}), recordError: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 43.2, longitude: 76.9 } })),
@@ -29,6 +30,26 @@ test("a crash report has the error's type and stack but not its message", async 
 describe('the location adapter', () => {
   test('returns the current position', async () => {
     expect(await location.current()).toEqual({ lat: 43.2, lng: 76.9 });
+  });
+
+  function loadFreshAdapter() {
+    let adapter;
+    jest.isolateModules(() => {
+      adapter = jest.requireActual('../platform/location.js').location;
+    });
+    return adapter;
+  }
+
+  test('reports an expired one-time grant as undetermined', async () => {
+    expect(await loadFreshAdapter().permission()).toBe('undetermined');
+  });
+
+  test('reports a denial once this process has asked', async () => {
+    const adapter = loadFreshAdapter();
+
+    await adapter.current();
+
+    expect(await adapter.permission()).toBe('denied');
   });
 
   test('refuses with location_denied without the permission', async () => {
