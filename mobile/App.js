@@ -20,8 +20,6 @@ import { useProfile } from './src/hooks/useRecords.js';
 import { createI18n } from './src/i18n/createI18n.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
 
-SplashScreen.preventAutoHideAsync();
-
 function OpenApp({ children }) {
   const { i18n, queryClient, reportFault } = useCore();
 
