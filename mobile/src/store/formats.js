@@ -2,7 +2,7 @@
  * Each stored value carries the number of its format. To change the shape of anything stored, append a step here:
  * `(key, data) => data`, which takes a value of one format to the next.
  */
-export const UPGRADES = [];
+const UPGRADES = [];
 
 export const seal = (data, upgrades = UPGRADES) => JSON.stringify({ format: upgrades.length + 1, data });
 

@@ -71,7 +71,6 @@ export async function openSharedCache({ accountId, area, queryClient }) {
         .findAll(hers(key))
         .sort(newestFirst)
         .flatMap(({ state }) => (state.data === undefined ? [] : [state.data])),
-    drop: (key) => queryClient.removeQueries(hers(key)),
     close() {
       unsubscribe();
       clearTimeout(timer);
