@@ -17,7 +17,9 @@ export default function BirthScreen({ navigation }) {
 
   const correcting = stage.kind === 'baby';
   const babies = correcting ? stage.babies.map(({ name, sex }) => ({ name, sex })) : [NEW_BABY];
-  const { form, dropDraft } = useDraftForm(`birth:${stage.pregnancy?.id}`, birthForm(today, stage.birthDate), {
+  // Babies are saved by index, so a draft must not outlive the hiding or removal of one.
+  const draftKey = ['birth', stage.pregnancy?.id, ...stage.babies.map(({ id }) => id)].join(':');
+  const { form, dropDraft } = useDraftForm(draftKey, birthForm(today, stage.birthDate), {
     birthDate: toTypedDate(stage.birthDate ?? today),
     dueDate: stage.dueDate ? toTypedDate(stage.dueDate) : '',
     babies,

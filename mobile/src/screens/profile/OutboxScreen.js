@@ -7,6 +7,7 @@ import Screen from '../../components/Screen.js';
 import WriteState from '../../components/WriteState.js';
 import { useCore } from '../../context/CoreContext.js';
 import { useOutboxEntries } from '../../hooks/useOutbox.js';
+import { useStage } from '../../hooks/useStage.js';
 import { WRITE_KINDS } from '../../services/outbox/kinds.js';
 import { isUnsent } from '../../services/outbox/policy.js';
 
@@ -22,9 +23,11 @@ export default function OutboxScreen() {
   const { t } = useTranslation();
   const { sync } = useCore();
   const entries = useOutboxEntries(isUnsent);
+  const isEnded = useStage().kind === 'ended';
 
   function renderEntry({ item }) {
-    const preview = WRITE_KINDS[item.kind].preview?.(item.payload);
+    // The preview of 'changes' quotes checklists, which are hidden after a pregnancy has ended.
+    const preview = isEnded && item.kind === 'changes' ? null : WRITE_KINDS[item.kind].preview?.(item.payload);
     return (
       <Card title={t(`writes.${item.kind}`)}>
         {preview ? <AppText selectable>{preview}</AppText> : null}
