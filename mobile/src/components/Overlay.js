@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
 // iOS drops a modal that is presented while another is still going away, as when a menu leads to a question.
 const HANDOVER_MS = 60;
@@ -9,6 +9,7 @@ export default function Overlay({ label, onDismiss, children }) {
   const [visible, setVisible] = useState(false);
 
   useEffect(() => {
+    Keyboard.dismiss();
     const timer = setTimeout(() => setVisible(true), HANDOVER_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -20,8 +20,8 @@ export default function EntryTextSheet({ title, collection, draftKey, initialTex
   const handleSubmit = useSingleSubmit(form, async ({ text }) => {
     // Saving unchanged text would drop the record's translations.
     const isSaved = text === initialText || (await onSave(text));
-    if (!isSaved) return;
-    dropDraft();
+    if (isSaved) dropDraft();
+    // The sheet would cover a failed save's toast, so it closes then too. The draft keeps the text.
     onDismiss();
   });
 
