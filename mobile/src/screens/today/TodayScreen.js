@@ -5,6 +5,7 @@ import PaymentsRow from '../../components/payments/PaymentsRow.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import SyncNote from '../../components/SyncNote.js';
+import BirthRow from '../../components/today/BirthRow.js';
 import JourneyBar from '../../components/today/JourneyBar.js';
 import NoWeekCard from '../../components/today/NoWeekCard.js';
 import ThisWeek from '../../components/today/ThisWeek.js';
@@ -25,6 +26,7 @@ export default function TodayScreen({ navigation: { navigate } }) {
     <Screen home title={stageTitle(stage) ?? t('tabs.today')} subtitle={stageDetails(stage)} onRefresh={sync}>
       {onJourney && <JourneyBar stage={stage} />}
       <SyncNote />
+      <BirthRow stage={stage} />
       {isFollowingWeeks(stage) ? <ThisWeek key={stage.weekKey} stage={stage} /> : <NoWeekCard stage={stage} />}
       <Card rows>
         <PaymentsRow />
