@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { listControls } from './support/accessibility.js';
 import { renderApp } from './support/renderApp.js';
-import { createTestDevice, inDays } from './support/testDevice.js';
+import { createTestDevice, inDays, USER_EMAIL } from './support/testDevice.js';
 
 const PREGNANT = { dueDate: inDays(50) };
 
@@ -37,6 +37,14 @@ describe('Today', () => {
 
     expect(screen.getByRole('heading', { name: 'Неделя 33' })).toBeOnTheScreen();
     dateTimeFormat.mockRestore();
+  });
+
+  test('opens the birth form in one tap when the due date has passed', async () => {
+    const { t } = await renderApp(createTestDevice({ guest: { dueDate: inDays(-5) } }));
+
+    fireEvent.press(screen.getByLabelText(t('profile.enterBirth')));
+
+    expect(await screen.findByLabelText(t('stage.birthDate'))).toBeOnTheScreen();
   });
 
   test('moves to the next week at midnight', async () => {
@@ -105,6 +113,36 @@ describe('sign-in', () => {
     device.clock.advance(30_000);
 
     expect(await screen.findByRole('button', { name: t('signIn.resend') })).toBeEnabled();
+  });
+});
+
+describe('an expired session', () => {
+  function expireSession(device) {
+    device.accounts.expireTokens();
+    device.setOnline(true);
+  }
+
+  test("opens sign-in with the account's contact", async () => {
+    const device = createTestDevice({ user: PREGNANT });
+    const { t } = await renderApp(device);
+
+    expireSession(device);
+
+    expect(await screen.findByLabelText(t('signIn.emailLabel'))).toHaveDisplayValue(USER_EMAIL);
+  });
+
+  test('leaves no open form for the next account', async () => {
+    const device = createTestDevice({ user: PREGNANT });
+    const { t } = await renderApp(device, { path: 'calculator' });
+    fireEvent.changeText(await screen.findByLabelText(t('payments.form.monthlyIncome')), '456789');
+    expireSession(device);
+
+    fireEvent.changeText(await screen.findByLabelText(t('signIn.emailLabel')), 'other@botam.test');
+    fireEvent.press(screen.getByLabelText(t('signIn.getCode')));
+    fireEvent.changeText(await screen.findByTestId('otp-input-hidden', { includeHiddenElements: true }), '123456');
+
+    expect(await screen.findByText(t('today.noStageTitle'))).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('456789', { includeHiddenElements: true })).toBeNull();
   });
 });
 

@@ -27,6 +27,15 @@ describe('signing in as a guest', () => {
     await waitUntil(() => expect(listDueDates(account.snapshot)).toEqual([PREGNANT.dueDate]));
   });
 
+  test("moves the guest's drafts into the account", async () => {
+    const core = await startCore(createTestDevice({ guest: PREGNANT }));
+    await getAccount(core).drafts.save({ calculator: { monthlyIncome: '400 000' } });
+
+    await signIn(core, USER_EMAIL);
+
+    expect(getAccount(core).drafts.getState()).toEqual({ calculator: { monthlyIncome: '400 000' } });
+  });
+
   test('keeps the stage of an account that has one', async () => {
     const device = createTestDevice({ guest: PREGNANT });
     device.accounts.createAccount(USER_EMAIL, createStageChanges({ dueDate: inDays(10) }, device.clock.now()));
@@ -62,6 +71,33 @@ describe('an expired token', () => {
 
     await waitUntil(() => expect(getAccount(core).outbox.getState().entries).toEqual([]));
     expect(device.account.snapshot.revision).toBe(3);
+  });
+
+  test('does not overwrite the language of the next account', async () => {
+    const { device, core } = await startWithExpiredToken();
+    device.accounts.createAccount(OTHER_EMAIL, [], { language: 'kk' });
+
+    await signIn(core, OTHER_EMAIL);
+
+    expect(getRecords(core).profile.language).toBe('kk');
+  });
+
+  test('does not pass the due date of the week-30 reminder to the next account', async () => {
+    const { core } = await startWithExpiredToken();
+    await core.device.save({ awaitedDueDate: inDays(120) });
+
+    await signIn(core, OTHER_EMAIL);
+
+    expect(core.device.getState().awaitedDueDate).toBeNull();
+  });
+
+  test('leaves no delivered notification for the next account', async () => {
+    const { device, core } = await startWithExpiredToken();
+    const dismissAll = jest.spyOn(device.services.push, 'dismissAll');
+
+    await signIn(core, OTHER_EMAIL);
+
+    expect(dismissAll).toHaveBeenCalled();
   });
 
   test('never sends queued writes with the token of another account', async () => {

@@ -1,42 +1,46 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useCore } from '../context/CoreContext.js';
+import { useDevice } from './useAccount.js';
 
-/** What an action may need of her, and the screen that asks for it. That screen just goes back when it is done. */
-const NEEDS = {
+/** Each requirement's `screen` collects it and then navigates back. */
+const REQUIREMENTS = {
   account: { screen: 'SignIn', isMet: (account) => !account.isGuest },
   name: { screen: 'DisplayName', isMet: (account) => account.records.getState().profile.displayName },
   rules: { screen: 'ClubRules', isMet: (account) => account.records.getState().profile.clubRulesAccepted },
 };
 
 /**
- * Wraps `action` so that she is first asked for whichever of `needs` she lacks, in order. Back on this screen, the
- * action goes on by itself, unless she turned back.
+ * Wraps `action` so that it first opens the screen of each unmet one of `requirements`, in order. The action resumes
+ * when the calling screen regains focus, unless the user went back without meeting the requirement.
  */
-export function useGate(needs, action) {
+export function useGate(requirements, action) {
   const { session } = useCore();
   const navigation = useNavigation();
-  const waiting = useRef(null);
+  const isGuestDataDialogOpen = useDevice(({ askAboutGuestData }) => askAboutGuestData);
+  const pendingCall = useRef(null);
 
-  function pass(values, justAsked) {
-    const lacking = needs.find((need) => !NEEDS[need].isMet(session.getState().account));
-    waiting.current = null;
-    if (!lacking) return action(...values);
-    if (lacking === justAsked) return;
-    waiting.current = { values, asked: lacking };
-    navigation.navigate(NEEDS[lacking].screen);
+  function runAction(args, requested) {
+    const unmet = requirements.find((name) => !REQUIREMENTS[name].isMet(session.getState().account));
+    pendingCall.current = null;
+    if (!unmet) return action(...args);
+    if (unmet === requested) return;
+    pendingCall.current = { args, requested: unmet };
+    navigation.navigate(REQUIREMENTS[unmet].screen);
   }
 
-  // Signing in swaps the account, so the action to go on with is the latest render's.
-  const latestPass = useRef(pass);
+  // Signing in replaces the account, so the resumed action must be the latest render's.
+  const latestRunAction = useRef(runAction);
   useEffect(() => {
-    latestPass.current = pass;
+    latestRunAction.current = runAction;
   });
   useFocusEffect(
     useCallback(() => {
-      if (waiting.current) latestPass.current(waiting.current.values, waiting.current.asked);
-    }, []),
+      // The action may open a sheet, and iOS cannot present it while the dialog is open.
+      if (!pendingCall.current || isGuestDataDialogOpen) return;
+      latestRunAction.current(pendingCall.current.args, pendingCall.current.requested);
+    }, [isGuestDataDialogOpen]),
   );
 
-  return (...values) => pass(values);
+  return (...args) => runAction(args);
 }

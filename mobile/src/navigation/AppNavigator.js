@@ -1,27 +1,26 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { useServices } from '../context/CoreContext.js';
-import { useDevice } from '../hooks/useAccount.js';
+import { useStore } from 'zustand';
+import { useCore } from '../context/CoreContext.js';
+import { useDevice, useSessionExpired } from '../hooks/useAccount.js';
 import { linking, stateFor } from './linking.js';
 import MainNavigator from './MainNavigator.js';
 import { ROUTES } from './routes/index.js';
 import { FIRST_RUN_ROUTES, STEP_ROUTES } from './routes/onboarding.js';
 import StackNavigator from './StackNavigator.js';
 
-const ONBOARDING = { era: 'onboarding', first: 'Language', routes: [...FIRST_RUN_ROUTES, ...STEP_ROUTES] };
-const MAIN = {
-  era: 'main',
-  first: 'Main',
-  routes: [{ name: 'Main', screen: () => MainNavigator }, ...ROUTES, ...STEP_ROUTES],
-};
+const ONBOARDING_ROUTES = [...FIRST_RUN_ROUTES, ...STEP_ROUTES];
+const MAIN_ROUTES = [{ name: 'Main', screen: () => MainNavigator }, ...ROUTES, ...STEP_ROUTES];
 
 export default function AppNavigator() {
   const { colors, dark } = useTheme();
-  const { push } = useServices();
-  const onboarded = useDevice((device) => device.onboarded);
+  const { session, services } = useCore();
+  const isOnboarded = useDevice((device) => device.onboarded);
+  const isSessionExpired = useSessionExpired();
+  const switchCount = useStore(session, (state) => state.switchCount);
   const navigation = useNavigationContainerRef();
-  const [ready, setReady] = useState(false);
+  const [isReady, setIsReady] = useState(false);
 
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }),
@@ -29,9 +28,13 @@ export default function AppNavigator() {
   );
 
   useEffect(() => {
-    if (!ready || !onboarded) return undefined;
-    return push.onMessage(({ link }) => navigation.resetRoot(stateFor(link) ?? stateFor('today')));
-  }, [ready, onboarded, push, navigation]);
+    if (!isReady || !isOnboarded) return undefined;
+    return services.push.onMessage(({ link }) => navigation.resetRoot(stateFor(link) ?? stateFor('today')));
+  }, [isReady, isOnboarded, services, navigation]);
+
+  useEffect(() => {
+    if (isReady && isSessionExpired) navigation.navigate('SignIn');
+  }, [isReady, isSessionExpired, navigation]);
 
   return (
     <NavigationContainer
@@ -39,9 +42,14 @@ export default function AppNavigator() {
       theme={theme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
+      onReady={() => setIsReady(true)}
     >
-      <StackNavigator {...(onboarded ? MAIN : ONBOARDING)} />
+      {isOnboarded ? (
+        // Open forms and route params hold the previous user's data, so a user switch closes every screen.
+        <StackNavigator routes={MAIN_ROUTES} initialRouteName="Main" resetKey={`main:${switchCount}`} />
+      ) : (
+        <StackNavigator routes={ONBOARDING_ROUTES} initialRouteName="Language" resetKey="onboarding" />
+      )}
     </NavigationContainer>
   );
 }

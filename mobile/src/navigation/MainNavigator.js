@@ -12,7 +12,7 @@ export default function MainNavigator() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ home }) => (
         <Tab.Screen key={home} name={tabName(home)}>
-          {() => <StackNavigator routes={routes} first={home} />}
+          {() => <StackNavigator routes={routes} initialRouteName={home} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

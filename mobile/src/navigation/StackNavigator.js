@@ -3,14 +3,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 const Stack = createStackNavigator();
 
-/** A stack of `routes`. When `era` changes, every open screen is closed. */
-export default function StackNavigator({ routes, first, era }) {
+/** A stack of `routes`. When `resetKey` changes, every open screen is closed. */
+export default function StackNavigator({ routes, initialRouteName, resetKey }) {
   const options = { headerShown: false, cardStyle: { flex: 1 }, ...(useReducedMotion() && { animation: 'none' }) };
 
   return (
-    <Stack.Navigator initialRouteName={first} screenOptions={options}>
+    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={options}>
       {routes.map(({ name, screen }) => (
-        <Stack.Screen key={name} name={name} getComponent={screen} navigationKey={era} />
+        <Stack.Screen key={name} name={name} getComponent={screen} navigationKey={resetKey} />
       ))}
     </Stack.Navigator>
   );

@@ -6,13 +6,16 @@ import { SIGNED_OUT } from '../store/device.js';
 import { readSnapshot } from '../store/records.js';
 import { areaOf, GUEST, openAccount } from './account.js';
 
-/** A store of `{ account }`, the one that is open, with the ways to change it. None of them is ever queued. */
+/**
+ * Returns a store of the open `account`, with the methods that change it. None of them is queued. `switchCount`
+ * increases when a sign-in replaces another user's account.
+ */
 export async function openSession(parts) {
   const { services, storage, device, http, reportFault } = parts;
   const guestArea = areaOf(storage, GUEST);
 
   const first = await openAccount(device.getState().session?.userId ?? GUEST, { language: services.language }, parts);
-  const store = createStore(() => ({ account: first }));
+  const store = createStore(() => ({ account: first, switchCount: 0 }));
   const current = () => store.getState().account;
 
   function looks() {
@@ -25,6 +28,18 @@ export async function openSession(parts) {
     return guest ? guestImportChanges(guest, account.records.getState()) : [];
   }
 
+  /** Returns true, and adds no records, when the user must confirm first because `snapshot` has its own. */
+  async function importGuestData(guest, account, snapshot) {
+    const guestChanges = await guestChangesFor(account);
+    const needsConfirmation = hasRecords(snapshot) && guestChanges.some(({ op }) => op === 'put');
+    const { language } = guest.records.getState().profile;
+    const languageChanges = snapshot.profile.language === language ? [] : [patchProfile({ language })];
+
+    await account.records.change([...languageChanges, ...(needsConfirmation ? [] : guestChanges)]);
+    await account.drafts.save({ ...guest.drafts.getState(), ...account.drafts.getState() });
+    return needsConfirmation;
+  }
+
   async function signIn(contact, code) {
     const previous = current();
     const { language } = looks();
@@ -32,15 +47,17 @@ export async function openSession(parts) {
 
     const account = me.profile.id === previous.id ? previous : await openAccount(me.profile.id, {}, parts);
     await account.records.adopt(me);
-    const fromGuest = previous.isGuest ? await guestChangesFor(account) : [];
-    const mustAsk = hasRecords(me) && fromGuest.some(({ op }) => op === 'put');
-    const inHerLanguage = me.profile.language === language ? [] : [patchProfile({ language })];
+    // Another user can sign in after a session has expired, with no sign-out in between.
+    const isUserSwitch = account !== previous && !previous.isGuest;
 
     // In this order, so that the guest's data is on disk in one place or the other wherever the app is killed.
-    await account.records.change([...inHerLanguage, ...(mustAsk ? [] : fromGuest)]);
-    await device.save({ session: { userId: account.id, token }, askAboutGuestData: mustAsk });
-    store.setState({ account });
-    if (account !== previous) await (previous.isGuest && !mustAsk ? previous.erase() : previous.putAside());
+    const askAboutGuestData = previous.isGuest && (await importGuestData(previous, account, me));
+    const awaitedDueDate = isUserSwitch ? null : device.getState().awaitedDueDate;
+    await device.save({ session: { userId: account.id, token }, askAboutGuestData, awaitedDueDate });
+    store.setState(({ switchCount }) => ({ account, switchCount: isUserSwitch ? switchCount + 1 : switchCount }));
+
+    if (isUserSwitch) services.push.dismissAll().catch(reportFault);
+    if (account !== previous) await (previous.isGuest && !askAboutGuestData ? previous.erase() : previous.putAside());
     return account;
   }
 

@@ -1,4 +1,4 @@
-import { emailField, phoneField } from '@botam/domain';
+import { emailField, formatPhone, phoneField } from '@botam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -16,6 +16,7 @@ import TextField from '../../components/TextField.js';
 import { useCore } from '../../context/CoreContext.js';
 import { useSessionExpired } from '../../hooks/useAccount.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useProfile } from '../../hooks/useRecords.js';
 import { useShared } from '../../hooks/useShared.js';
 
 const METHODS = {
@@ -34,12 +35,14 @@ export default function SignInScreen({ navigation }) {
   const { session } = useCore();
   const expired = useSessionExpired();
   const { data: methods = Object.keys(METHODS) } = useShared(['sign-in-methods'], fetchSignInMethods);
-  const [chosen, setChosen] = useState(null);
+  // An expired session's contact is prefilled, because another one would create a second, empty account.
+  const { phone, email } = useProfile();
+  const [chosen, setChosen] = useState(email ? 'email' : null);
   const method = methods.includes(chosen) ? chosen : methods[0];
 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(METHODS[method].schema),
-    defaultValues: { phone: '', email: '' },
+    defaultValues: { phone: phone ? formatPhone(phone) : '', email: email ?? '' },
   });
   const request = useMutation({ mutationFn: session.requestCode });
   const submit = handleSubmit((contact) =>
