@@ -99,7 +99,7 @@ test("a save over a colleague's correction is refused, and the next keeps both",
   await editor.must.put(`/console/rooms/${room.id}`, { ...room, position: room, address: 'пр. Абая, 46', version: 1 });
 
   await browser.button('Сохранить').click();
-  await expect(browser.text(/коллега изменил эту комнату/)).toBeVisible();
+  await expect(browser.text(/эту комнату изменил кто-то из коллег/)).toBeVisible();
   await browser.button('Сохранить').click();
 
   await expect(browser.heading(room.name)).toBeVisible();
