@@ -66,3 +66,17 @@ test('shows no questions after a pregnancy ends until the user asks for them', a
 
   expect(await screen.findByText(device.question.title)).toBeOnTheScreen();
 });
+
+test("closes a district club's open feed when the pregnancy ends", async () => {
+  const device = createClubDevice();
+  device.server.addRoute('GET /me/clubs', () => ({ items: [{ id: 'almaty-medeu', latestTitle: null }] }));
+  await renderApp(device, { path: 'club' });
+  await pressControl('tab', 'Мои клубы');
+  await pressControl('button', /Медеуский/);
+  await screen.findByText(device.question.title);
+
+  Object.values(device.account.snapshot.pregnancies)[0].status = 'ended';
+  device.setOnline(true);
+
+  await waitForRemoval(device.question.title);
+});

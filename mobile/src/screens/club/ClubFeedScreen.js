@@ -1,11 +1,12 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { getClubName } from '../../components/club/labels.js';
 import QuestionFeed from '../../components/club/QuestionFeed.js';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useMemberships } from '../../hooks/useMemberships.js';
+import { useStage } from '../../hooks/useStage.js';
 
 export default function ClubFeedScreen({ navigation, route }) {
   const { clubId } = route.params;
@@ -13,11 +14,14 @@ export default function ClubFeedScreen({ navigation, route }) {
   const { t } = locale;
   const { clubs, automaticClubId, leaveClub } = useMemberships();
   const isMember = clubs.some(({ id }) => id === clubId);
+  const isEnded = useStage().kind === 'ended';
+  const [wasEndedOnMount] = useState(isEnded);
+  const shouldClose = !isMember || (isEnded && !wasEndedOnMount);
 
-  // The membership can also end while another tab is open: on a stage change or on sign-out.
+  // The membership or the pregnancy can end while another tab is open.
   useEffect(() => {
-    if (!isMember) navigation.dispatch({ ...StackActions.popToTop(), target: navigation.getState().key });
-  }, [isMember, navigation]);
+    if (shouldClose) navigation.dispatch({ ...StackActions.popToTop(), target: navigation.getState().key });
+  }, [shouldClose, navigation]);
 
   return (
     <Screen
