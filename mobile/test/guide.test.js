@@ -137,3 +137,16 @@ describe('adding a checklist item', () => {
     expect(field).toHaveDisplayValue('Градусник');
   });
 });
+
+test('closes the new checklist sheet when the save fails, so that the error is visible', async () => {
+  const device = createTestDevice({ guest: PREGNANT });
+  const { t } = await renderApp(device, { path: 'checklists' });
+  fireEvent.press(screen.getByLabelText(t('checklists.newList')));
+  fireEvent.changeText(await screen.findByLabelText(t('checklists.textLabels.checklists')), 'Аптека');
+  jest.spyOn(device.services.storage, 'multiSet').mockRejectedValue(new Error('disk is full'));
+
+  fireEvent.press(screen.getByLabelText(t('common.save')));
+
+  await screen.findByText(t('errors.storage_full'));
+  await waitFor(() => expect(screen.queryByLabelText(t('common.save'))).not.toBeOnTheScreen());
+});

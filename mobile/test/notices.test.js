@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNoticeRoutes, getShownNotifications } from './support/noticeRoutes.js';
 import { renderApp } from './support/renderApp.js';
-import { createTestDevice } from './support/testDevice.js';
+import { createTestDevice, inDays } from './support/testDevice.js';
 
 async function openNotices() {
-  const device = createTestDevice({ user: {} });
+  const device = createTestDevice({ user: { dueDate: inDays(50) } });
   await device.services.push.register();
   const addNotice = addNoticeRoutes(device);
   const { t } = await renderApp(device, { path: 'notices' });
@@ -43,4 +43,15 @@ test('clears the count offline and sends the read marks after reconnecting', asy
   device.setOnline(true);
 
   await waitFor(() => expect(device.server.getRequests('POST /notices/read')).toMatchObject([{ body: { ids: [1] } }]));
+});
+
+test('stops listing answers when the pregnancy ends', async () => {
+  const { device, addNotice, t } = await openNotices();
+  addNotice();
+  await screen.findByText(t('notices.kinds.answer'));
+
+  Object.values(device.account.snapshot.pregnancies)[0].status = 'ended';
+  device.setOnline(true);
+
+  expect(await screen.findByText(t('notices.emptyTitle'))).toBeOnTheScreen();
 });

@@ -1,7 +1,11 @@
+import { createChecklist } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createStageChanges } from '../../dev/stageChanges.js';
 import { listInaccessibleControls } from './support/accessibility.js';
 import { renderApp } from './support/renderApp.js';
 import { buildListedRoom, createRoomsDevice, pressControl, PROFILE } from './support/rooms.js';
+import { submitSignIn } from './support/submitSignIn.js';
+import { startCore, USER_EMAIL } from './support/testDevice.js';
 
 async function openRoom(fields, options) {
   const room = buildListedRoom(fields);
@@ -82,4 +86,26 @@ test('a closed room says so and has no status buttons', async () => {
 test('a banned user gets no write buttons', async () => {
   await openRoom({}, { user: { ...PROFILE, banned: true } });
   expect(screen.queryByLabelText(/Отметить|Написать отзыв|Добавить фото/)).toBeNull();
+});
+
+test("resumes a guest's action only after the dialog about the guest's records is answered", async () => {
+  const room = buildListedRoom();
+  const device = createRoomsDevice({ rooms: [room], user: undefined, guest: PROFILE });
+  device.accounts.createAccount(USER_EMAIL, createStageChanges(PROFILE, device.clock.now()));
+  const core = await startCore(device);
+  const creation = createChecklist(device.services.newId(), { text: 'Аптека' }, device.clock.now());
+  await core.session.getState().account.records.change([creation]);
+  core.close();
+  const { t } = await renderApp(device, { path: `rooms/${room.id}` });
+  await pressControl(t('room.reportProblem'));
+
+  await submitSignIn(USER_EMAIL, t);
+  await screen.findByText(t('signIn.guestDataTitle'));
+  await waitFor(() => expect(screen.queryByText(t('signIn.codeTitle'), { includeHiddenElements: true })).toBeNull());
+  await expect(
+    screen.findByText(t('report.titles.room'), { includeHiddenElements: true }, { timeout: 200 }),
+  ).rejects.toThrow();
+  await pressControl(t('signIn.guestDataAdd'));
+
+  expect(await screen.findByText(t('report.titles.room'))).toBeOnTheScreen();
 });
