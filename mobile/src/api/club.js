@@ -1,11 +1,6 @@
-const UNAVAILABLE_THREAD = { question: null, items: [], nextCursor: null };
+import { recoverFromNotFound } from './recoverFromNotFound.js';
 
-function recoverFromNotFound(request, fallback) {
-  return request.catch((error) => {
-    if (error.code !== 'not_found') throw error;
-    return fallback;
-  });
-}
+const UNAVAILABLE_THREAD = { question: null, items: [], nextCursor: null };
 
 export const fetchQuestions = (http, filters, cursor) => http.get('/questions', { ...filters, cursor });
 

@@ -1,4 +1,7 @@
-export const postReport = (http, report) => http.post('/reports', report);
+import { recoverFromNotFound } from './recoverFromNotFound.js';
+
+/** Succeeds when the target is already hidden or deleted, because nothing is left to report. */
+export const postReport = (http, report) => recoverFromNotFound(http.post('/reports', report), {});
 
 export const fetchModerationQueue = (http) => http.get('/moderation/queue');
 

@@ -3,17 +3,17 @@ import { roundPosition } from '@botam/domain';
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** `search` is `{ districtId }` or `{ lat, lng }`. A position is rounded here, so no caller can send an exact one. */
-export const getRooms = (http, search) => http.get('/rooms', search.districtId ? search : roundPosition(search));
+export const fetchRooms = (http, search) => http.get('/rooms', search.districtId ? search : roundPosition(search));
 
-export const getRoom = (http, id) => http.get(`/rooms/${encodeURIComponent(id)}`);
-export const getOwnRooms = (http) => http.get('/me/rooms');
+export const fetchRoom = (http, id) => http.get(`/rooms/${encodeURIComponent(id)}`);
+export const fetchOwnRooms = (http) => http.get('/me/rooms');
 export const postRoom = (http, room) => http.post('/rooms', room);
 export const deleteRoom = (http, id) => http.delete(`/rooms/${id}`);
 
 export const postRoomStatus = (http, roomId, report) => http.post(`/rooms/${roomId}/status`, report);
 
-export const getReviews = (http, roomId, cursor) => http.get(`/rooms/${roomId}/reviews`, { cursor });
-export const getOwnReviews = (http) => http.get('/me/reviews');
+export const fetchReviews = (http, roomId, cursor) => http.get(`/rooms/${roomId}/reviews`, { cursor });
+export const fetchOwnReviews = (http) => http.get('/me/reviews');
 export const postReview = (http, roomId, review) => http.post(`/rooms/${roomId}/reviews`, review);
 export const deleteReview = (http, roomId) => http.delete(`/rooms/${roomId}/reviews/mine`);
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { fetchNotices } from '../api/notices.js';
 import { filterVisibleNotices } from '../services/noticeVisibility.js';
-import { applyReadIds, NOTICES_KEY } from '../services/outbox/noticeWrites.js';
+import { applyReadIds, NOTICES_KEY } from '../store/noticeCache.js';
 import { useAccount } from './useAccount.js';
 import { useOutboxEntries } from './useOutbox.js';
 import { useShared } from './useShared.js';

@@ -1,4 +1,4 @@
-import { getOwnRooms, getRoom, getRooms } from '../api/rooms.js';
+import { fetchOwnRooms, fetchRoom, fetchRooms } from '../api/rooms.js';
 import { useServices } from '../context/CoreContext.js';
 import { GUEST } from '../services/account.js';
 import { findListedRoom, mergeCachedReports, ROOM_DETAILS_KEY, ROOM_LISTS_KEY } from '../store/roomCache.js';
@@ -8,13 +8,13 @@ import { useShared } from './useShared.js';
 
 const getClockOffsetMs = (serverTime, clock) => new Date(serverTime) - clock.now();
 
-/** Queries `{ items, isByDistrict, clockOffsetMs }` for `search` (see `getRooms`). Disabled when `search` is null. */
+/** Queries `{ items, isByDistrict, clockOffsetMs }` for `search` (see `fetchRooms`). Disabled when `search` is null. */
 export function useRoomSearch(search, options) {
   const { clock } = useServices();
   const { cache } = useAccount();
 
   async function loadRooms(http) {
-    const { items, serverTime } = await getRooms(http, search);
+    const { items, serverTime } = await fetchRooms(http, search);
     return {
       items: mergeCachedReports(cache, items),
       isByDistrict: Boolean(search.districtId),
@@ -33,7 +33,7 @@ export function useRoom(roomId) {
   const { cache } = useAccount();
 
   async function loadRoom(http) {
-    const { room, serverTime } = await getRoom(http, roomId);
+    const { room, serverTime } = await fetchRoom(http, roomId);
     return { room: mergeCachedReports(cache, [room])[0], clockOffsetMs: getClockOffsetMs(serverTime, clock) };
   }
 
@@ -50,7 +50,7 @@ export function useRoom(roomId) {
 /** Returns the rooms that the user added, without those whose deletion is queued. */
 export function useOwnRooms() {
   const { isGuest } = useAccount();
-  const query = useShared([...ROOM_LISTS_KEY, 'own'], getOwnRooms, { enabled: !isGuest });
+  const query = useShared([...ROOM_LISTS_KEY, 'own'], fetchOwnRooms, { enabled: !isGuest });
   const deletions = useOutboxEntries(({ kind, state }) => kind === 'roomDeletion' && state !== 'failed');
   const rooms = (query.data?.items ?? []).filter(({ id }) => !deletions.some(({ payload }) => payload.roomId === id));
   return { query, rooms };

@@ -1,5 +1,5 @@
 import { fetchBlocks } from '../api/club.js';
-import { getOwnReviews, getReviews } from '../api/rooms.js';
+import { fetchOwnReviews, fetchReviews } from '../api/rooms.js';
 import { getListKey } from '../store/clubCache.js';
 import { ROOM_REVIEWS_KEY } from '../store/roomCache.js';
 import { useAccount } from './useAccount.js';
@@ -32,7 +32,7 @@ function useBlockedIds() {
 /** Returns the room's `reviews`, starting with the user's `ownReview` when there is one. */
 export function useRoomReviews(room) {
   const { query, items, loadMore } = useSharedPages([...ROOM_REVIEWS_KEY, room.id], (http, cursor) =>
-    getReviews(http, room.id, cursor),
+    fetchReviews(http, room.id, cursor),
   );
   const entries = useRoomEntries(room.id, REVIEW_WRITE_KINDS);
   const savedReviews = room.ownReview ? [{ ...room.ownReview, roomId: room.id }] : [];
@@ -49,7 +49,7 @@ export function useRoomReviews(room) {
 }
 
 export function useOwnReviews() {
-  const query = useShared([...ROOM_REVIEWS_KEY, 'own'], getOwnReviews);
+  const query = useShared([...ROOM_REVIEWS_KEY, 'own'], fetchOwnReviews);
   const entries = useOutboxEntries(({ kind }) => REVIEW_WRITE_KINDS.includes(kind));
   return { query, reviews: applyReviewEntries(query.data?.items ?? [], entries) };
 }

@@ -1,5 +1,5 @@
+import { NOTICES_KEY } from '../store/noticeCache.js';
 import { deliverNotices } from './noticeDelivery.js';
-import { NOTICES_KEY } from './outbox/noticeWrites.js';
 import { oneAtATime } from './turns.js';
 
 /**

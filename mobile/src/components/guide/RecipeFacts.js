@@ -6,7 +6,7 @@ import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Note from '../Note.js';
 import Tag from '../Tag.js';
-import TagList from './TagList.js';
+import TagList from '../TagList.js';
 
 /** A recipe's age, cooking time, texture and allergens. */
 export default function RecipeFacts({ recipe }) {

@@ -1,7 +1,7 @@
 import { URGENT_REASONS } from '@botam/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Tag from '../Tag.js';
+import TagList from '../TagList.js';
 
 /** Returns the props of a Tag for each report reason of `target`, and for its hidden state. */
 export function listTargetTags({ reasons, hidden }, t) {
@@ -19,14 +19,10 @@ export default function TargetTags({ target }) {
   if (tags.length === 0) return null;
 
   return (
-    <View style={styles.tags}>
+    <TagList>
       {tags.map((tag) => (
         <Tag key={tag.text} {...tag} />
       ))}
-    </View>
+    </TagList>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});

@@ -1,12 +1,10 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import Card from '../Card.js';
-import ErrorText from '../ErrorText.js';
+import FieldError from '../FieldError.js';
 import ToggleRow from '../ToggleRow.js';
 
 /** A form field that holds the ids of the checked `options`, each `{ id, title, subtitle }`. */
 export default function CheckboxCard({ control, name, title, options }) {
-  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
 
   function setChecked(id, isChecked) {
@@ -24,7 +22,7 @@ export default function CheckboxCard({ control, name, title, options }) {
           onChange={(isChecked) => setChecked(id, isChecked)}
         />
       ))}
-      <ErrorText text={fieldState.error && t(`fields.${fieldState.error.message}`)} />
+      <FieldError error={fieldState.error} />
     </Card>
   );
 }

@@ -4,10 +4,10 @@ import Steppe from '../../components/art/Steppe.js';
 import ClubInvitation from '../../components/club/ClubInvitation.js';
 import MyClubs from '../../components/club/MyClubs.js';
 import QuestionFeed from '../../components/club/QuestionFeed.js';
-import TabbedContent from '../../components/club/TabbedContent.js';
 import NoticesButton from '../../components/notices/NoticesButton.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
+import TabbedContent from '../../components/TabbedContent.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useStage } from '../../hooks/useStage.js';
 

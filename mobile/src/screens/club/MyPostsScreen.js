@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import OwnAnswers from '../../components/club/OwnAnswers.js';
 import OwnQuestions from '../../components/club/OwnQuestions.js';
-import TabbedContent from '../../components/club/TabbedContent.js';
 import Screen from '../../components/Screen.js';
+import TabbedContent from '../../components/TabbedContent.js';
 
 export default function MyPostsScreen() {
   const { t } = useTranslation();

@@ -1,22 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import BanList from '../../components/moderation/BanList.js';
 import LogList from '../../components/moderation/LogList.js';
 import QueueList from '../../components/moderation/QueueList.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
-import Segments from '../../components/Segments.js';
-import { GUTTER } from '../../constants/theme.js';
+import TabbedContent from '../../components/TabbedContent.js';
 import { useModerationUpdates } from '../../hooks/useModeration.js';
 import { useProfile } from '../../hooks/useRecords.js';
-
-const TABS = ['queue', 'bans', 'log'];
 
 export default function ModerationScreen({ navigation }) {
   const { t } = useTranslation();
   const { role } = useProfile();
-  const [tab, setTab] = useState('queue');
   const handleOpenTarget = (type, id) => navigation.navigate('ReportedPost', { type, id });
   useModerationUpdates();
 
@@ -30,22 +24,15 @@ export default function ModerationScreen({ navigation }) {
 
   return (
     <Screen title={t('moderation.title')} scroll={false}>
-      <View style={styles.tabs}>
-        <Segments
-          tabs
-          label={t('moderation.title')}
-          options={TABS.map((value) => ({ value, label: t(`moderation.tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      </View>
-      {tab === 'queue' && <QueueList onOpenTarget={handleOpenTarget} />}
-      {tab === 'bans' && <BanList />}
-      {tab === 'log' && <LogList onOpenTarget={handleOpenTarget} />}
+      <TabbedContent
+        label={t('moderation.title')}
+        initialValue="queue"
+        tabs={[
+          { value: 'queue', label: t('moderation.tabs.queue'), content: <QueueList onOpenTarget={handleOpenTarget} /> },
+          { value: 'bans', label: t('moderation.tabs.bans'), content: <BanList /> },
+          { value: 'log', label: t('moderation.tabs.log'), content: <LogList onOpenTarget={handleOpenTarget} /> },
+        ]}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: GUTTER, paddingTop: 4 },
-});

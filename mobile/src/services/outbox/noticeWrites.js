@@ -1,9 +1,5 @@
 import { postNoticesRead } from '../../api/notices.js';
-
-export const NOTICES_KEY = ['notices'];
-
-export const applyReadIds = (notices, ids) =>
-  notices.map((notice) => (ids.includes(notice.id) ? { ...notice, isRead: true } : notice));
+import { applyReadIds, NOTICES_KEY } from '../../store/noticeCache.js';
 
 export const NOTICE_WRITES = {
   noticesRead: {

@@ -6,14 +6,6 @@ export const REPORT_WRITES = {
     neverWaits: true,
     subjects: ({ targetId }) => [`report:${targetId}`],
     preview: ({ note }) => note,
-    async send(http, report) {
-      try {
-        return await postReport(http, report);
-      } catch (error) {
-        // The target was hidden or deleted in the meantime, so there is nothing left to report.
-        if (error.code === 'not_found') return {};
-        throw error;
-      }
-    },
+    send: postReport,
   },
 };

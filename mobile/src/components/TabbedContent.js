@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../constants/theme.js';
-import Segments from '../Segments.js';
+import { GUTTER } from '../constants/theme.js';
+import Segments from './Segments.js';
 
 /** Fixed tabs above the selected tab's content. Each of `tabs` is `{ value, label, content }`. */
 export default function TabbedContent({ label, tabs, initialValue }) {
