@@ -42,6 +42,7 @@ export function buildPrivateRecords(now) {
     buildChecklist(checklistId, PRIVATE_TEXT, now),
     buildChecklistItem(randomUUID(), checklistId, PRIVATE_TEXT),
     putRecord('favouriteNames', randomUUID(), { createdAt: now.toISOString() }),
+    putRecord('excludedAllergens', 'milk', { createdAt: now.toISOString() }),
     saveCalculation(randomUUID(), createCalculation(), now),
     putRecord('paymentReminders', randomUUID(), { kind: 'birth_grant', date: TODAY, nuclearZone: false, pregnancyId }),
     putRecord('vaccineRecords', getVaccineRecordId(firstBabyId, vaccineId, 'given'), {
