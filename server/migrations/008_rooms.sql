@@ -53,13 +53,15 @@ create table reviews (
   id uuid primary key default gen_random_uuid(),
   room_id uuid not null references rooms on delete cascade,
   user_id uuid references users on delete set null,
+  -- The paging cursor. An edit takes a new number.
+  sequence_number integer generated always as identity,
   stars integer not null check (stars between 1 and 5),
   text text not null default '',
   hidden boolean not null default false,
-  created_at timestamptz(3) not null,
+  created_at timestamptz not null,
   unique (user_id, room_id)
 );
-create index on reviews (room_id, created_at, id);
+create index on reviews (room_id, sequence_number);
 
 -- Applies differences instead of recounting, so concurrent reviews cannot overwrite each other's totals.
 create function update_room_rating() returns trigger language plpgsql as $$

@@ -18,7 +18,7 @@ import { rooms } from './rooms/index.js';
  * - `onAccountDelete(context)`: runs in the deleting transaction, while her rows still exist;
  * - `cleanUp(context)`: runs hourly, on one instance;
  * - `reportTargets`: for each reportable type ('question', 'answer', 'review', 'photo', 'room'), the functions below.
- *   'room' needs only `isVisible`, because reports never hide a room.
+ *   Reports never hide a room, so 'room' has only `resolveId(context, id)`: the id after any merge, or undefined.
  *   - `isVisible(context, id)`: whether `context.user` can see the target. A report on any other target gets 404;
  *   - `describe(context, ids)`: one row per existing target, hidden ones included, for moderators only:
  *     `{ id, authorId, hidden, createdAt, anonymous?, title?, text?, stars?, parentId?, parentTitle? }`. `authorId` is

@@ -4,7 +4,8 @@ import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { findFeedItem, getThread, postAnswer, postQuestion } from '../../dev/club.js';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { createMembers, getIds, hideByReports, joinThread, listNoticeKinds, waitForEvent } from './support/club.js';
+import { createMembers, getIds, joinThread, listNoticeKinds, waitForEvent } from './support/club.js';
+import { addReports } from './support/moderation.js';
 
 const system = await startTestSystem();
 after(() => system.stop());
@@ -61,7 +62,7 @@ test('lets a banned user delete an own question', async () => {
 
 const ANSWER_REMOVALS = {
   deleted: ({ answerer, answerId }) => answerer.must.delete(`/answers/${answerId}`),
-  hidden: ({ answerId }) => hideByReports(system, 'answer', answerId),
+  hidden: ({ answerId }) => addReports(system, { type: 'answer', id: answerId }, 3),
   'erased with its account': ({ answerer }) => answerer.must.delete('/me?erasePosts=true'),
 };
 
@@ -81,7 +82,7 @@ for (const [state, removeAnswer] of Object.entries(ANSWER_REMOVALS)) {
 
 test('serves a hidden question through neither the feed, the thread nor the socket', async () => {
   const { answerer, questionId } = await createAnsweredThread();
-  await hideByReports(system, 'question', questionId);
+  await addReports(system, { type: 'question', id: questionId }, 3);
   const socket = await system.connect(answerer);
 
   assert.equal(await findFeedItem(answerer, questionId), undefined);
@@ -91,13 +92,13 @@ test('serves a hidden question through neither the feed, the thread nor the sock
 
 test("omits a hidden question's title from the answerer's own answers", async () => {
   const { answerer, questionId } = await createAnsweredThread();
-  await hideByReports(system, 'question', questionId);
+  await addReports(system, { type: 'question', id: questionId }, 3);
   assert.equal((await answerer.must.get('/me/answers')).items[0].questionTitle, null);
 });
 
 test("marks a hidden question in its author's list", async () => {
   const { asker, questionId } = await createAnsweredThread();
-  await hideByReports(system, 'question', questionId);
+  await addReports(system, { type: 'question', id: questionId }, 3);
   assert.equal((await asker.must.get('/me/questions')).items[0].hidden, true);
 });
 

@@ -7,7 +7,7 @@ import { createMember, postAnswer, setBlock } from '../../dev/club.js';
 import { addApprovedRoom } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
 import { waitForEvent } from './support/club.js';
-import { addReports, createAnswerTarget, createQuestionTarget } from './support/moderation.js';
+import { addReports, createAnswerTarget, createQuestionTarget, createReviewTarget } from './support/moderation.js';
 
 const system = await startTestSystem();
 after(() => system.stop());
@@ -54,6 +54,29 @@ test('lists a hidden post with its type', async () => {
 
   const [{ kind, sourceType }] = await listNotices(target.author);
   assert.deepEqual([kind, sourceType], ['post_hidden', 'answer']);
+});
+
+const QUESTION_REMOVALS = {
+  hidden: (question) => addReports(system, question, 3),
+  deleted: (question) => question.author.must.delete(`/questions/${question.id}`),
+};
+for (const [state, removeQuestion] of Object.entries(QUESTION_REMOVALS)) {
+  test(`keeps the notice of a hidden answer when its question is ${state}`, async () => {
+    const answer = await createAnswerTarget(system);
+    await addReports(system, answer, 3);
+    await removeQuestion(answer.question);
+    assert.deepEqual(
+      (await listNotices(answer.author)).map(({ kind, targetTitle }) => ({ kind, targetTitle })),
+      [{ kind: 'post_hidden', targetTitle: null }],
+    );
+  });
+}
+
+test('deletes the notice of a hidden review with the review', async () => {
+  const review = await createReviewTarget(system);
+  await addReports(system, review, 3);
+  await review.author.must.delete(`/rooms/${review.room.id}/reviews/mine`);
+  assert.deepEqual(await listNotices(review.author), []);
 });
 
 test('omits a notice about an answer whose author was blocked afterwards', async () => {

@@ -8,7 +8,7 @@ import { drawRoomPicture } from '../../dev/demo/roomPicture.js';
 import { addPendingRoom, buildPhotoUpload, moveNorth } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
 import { roomAdmin } from '../src/roomAdmin/index.js';
-import { createSite, listIds, reportRoomProblem } from './support/roomAdmin.js';
+import { createRoomFixture, listIds, reportRoomProblem } from './support/roomAdmin.js';
 import { fetchRoom } from './support/rooms.js';
 
 const system = await startTestSystem();
@@ -34,7 +34,7 @@ describe('access', () => {
   }
 
   test("reveals neither a room's author nor a problem's reporter", async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     const mother = await system.person({ displayName: 'Гүлнара' });
     const room = await addPendingRoom(mother, position);
     await addPendingRoom(mother, position);
@@ -50,7 +50,7 @@ describe('access', () => {
 
 describe('list and search', () => {
   test('pages pending rooms of a district, oldest first', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     await addRoom(0, { districtId: 'semey' });
     await addPendingRoom(editor, { districtId: 'semey' });
     const newerRoom = await addPendingRoom(editor, { districtId: 'semey' });
@@ -60,14 +60,14 @@ describe('list and search', () => {
   });
 
   test('finds a room by words of its name and address, typed without Kazakh letters', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0, { name: 'ӘЖЕ ҮЙІ', address: 'Қонаев көшесі, 5' });
 
     assert.deepEqual(await listIds(editor, 'rooms?search=конаев  аже'), [room.id]);
   });
 
   test('treats LIKE wildcards as plain text', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0, { name: '100% baby' });
 
     assert.deepEqual(await listIds(editor, 'rooms?search=%25'), [room.id]);
@@ -75,14 +75,14 @@ describe('list and search', () => {
 
   test('folds every letter in SQL as foldForSearch does', async () => {
     const letters = 'аәбвгғдеёжзийкқлмнңоөпрстуұүфхһцчшщъыіьэюяəabcdefghijklmnopqrstuvwxyz';
-    const room = await (await createSite(system)).addRoom(0, { name: letters, address: letters.toUpperCase() });
+    const room = await (await createRoomFixture(system)).addRoom(0, { name: letters, address: letters.toUpperCase() });
     const { text } = await db.one(sql`select search_text as text from rooms where id = ${room.id}`);
 
     assert.equal(text, foldForSearch(`${room.name} ${room.address}`));
   });
 
   test('lists neighbours within 1 km, nearest first, pending ones included', async () => {
-    const { editor, position, addRoom, getRoom } = await createSite(system);
+    const { editor, position, addRoom, getRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
     await addRoom(900);
     await addRoom(1100);
@@ -98,7 +98,7 @@ describe('list and search', () => {
 
 describe('correcting', () => {
   test('shows the corrected fields to guests', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
     await correctRoom(editor, room, { name: 'Мега', hours: '24/7', position: { lat: 51.1282, lng: 71.4304 } });
     const { name, hours, lat } = await fetchRoom(guest, room.id);
@@ -107,7 +107,7 @@ describe('correcting', () => {
   });
 
   test('emits room:changed to an open screen', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
     const socket = await system.connect();
     await socket.emitWithAck('join', `room:${room.id}`);
@@ -118,7 +118,7 @@ describe('correcting', () => {
   });
 
   test("rejects a save over a colleague's newer one and returns the current room", async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
     await correctRoom(editor, room, { name: 'Мега' });
     const { error } = (await correctRoom(editor, room, { name: 'Mega' })).body;
@@ -127,14 +127,14 @@ describe('correcting', () => {
   });
 
   test('rejects a formula brand', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const { body } = await correctRoom(editor, await addRoom(0), { name: 'Комната Nutrilon' });
 
     assert.deepEqual(body.error.fields, { name: 'has_promotion' });
   });
 
   test('deletes a photo of a pending room', async () => {
-    const { editor, position, getRoom } = await createSite(system);
+    const { editor, position, getRoom } = await createRoomFixture(system);
     const author = await system.person();
     const room = await addPendingRoom(author, position);
     await author.must.post(`/rooms/${room.id}/photos`, buildPhotoUpload(await drawRoomPicture()));
@@ -152,7 +152,7 @@ describe('closing', () => {
   }
 
   test('removes a room from the list until it is reopened', async () => {
-    const { editor, addRoom } = await createSite(system);
+    const { editor, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
 
     await editor.must.post(`/console/rooms/${room.id}/close`);
@@ -163,7 +163,7 @@ describe('closing', () => {
 
   for (const action of ['close', 'reopen']) {
     test(`does not publish a pending room through ${action}`, async () => {
-      const { editor, position } = await createSite(system);
+      const { editor, position } = await createRoomFixture(system);
       const room = await addPendingRoom(editor, position);
 
       assert.equal((await editor.post(`/console/rooms/${room.id}/${action}`)).body.error.code, 'room_not_approved');
@@ -171,7 +171,7 @@ describe('closing', () => {
   }
 
   test('resolves only the reports that the room is closed', async () => {
-    const { editor, addRoom, getRoom } = await createSite(system);
+    const { editor, addRoom, getRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
     await reportRoomProblem(editor, room, 'room_closed');
     await reportRoomProblem(editor, room, 'wrong_hours');

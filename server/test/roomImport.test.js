@@ -4,7 +4,7 @@ import { MAX_IMPORT_BYTES } from '@botam/domain/roomImport/index.js';
 import { buildExcelCsv, buildGeoJson, buildImportUpload, buildOsmNode } from '../../dev/roomImports.js';
 import { addPendingRoom, moveNorth } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { createSite } from './support/roomAdmin.js';
+import { createRoomFixture } from './support/roomAdmin.js';
 
 const system = await startTestSystem();
 after(system.stop);
@@ -24,14 +24,14 @@ const listStatuses = (rows) => rows.map(({ status }) => status);
 
 describe('importing', () => {
   test('stores nothing in a preview', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     await previewFile(editor, buildFile(position, [777]));
 
     assert.equal((await editor.must.get('/console/rooms?search=777')).total, 0);
   });
 
   test('publishes a CSV room to guests', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     await importFile(editor, buildFile(position, [300]));
     const { name, source } = await findNearestRoom(position);
 
@@ -39,7 +39,7 @@ describe('importing', () => {
   });
 
   test('marks an OpenStreetMap room with its source, for the credit in the app', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     await importFile(editor, buildGeoJson([buildOsmNode(1, position, { changing_table: 'yes' })]));
     const { amenities, source } = await findNearestRoom(position);
 
@@ -47,7 +47,7 @@ describe('importing', () => {
   });
 
   test('adds only the fixed row when a file with an error is imported again', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     const fixedFile = buildFile(position, [0, 100, 200]);
 
     assert.equal(await importFile(editor, fixedFile.replace('Комната 100', '')), 2);
@@ -55,14 +55,14 @@ describe('importing', () => {
   });
 
   test('rejects a file over the size limit', async () => {
-    const { editor } = await createSite(system);
+    const { editor } = await createRoomFixture(system);
     const { body } = await editor.post('/console/room-imports', buildImportUpload(Buffer.alloc(MAX_IMPORT_BYTES + 1)));
 
     assert.deepEqual(body.error.fields, { file: 'file_too_large' });
   });
 
   test('rejects a request without a file', async () => {
-    const { editor } = await createSite(system);
+    const { editor } = await createRoomFixture(system);
 
     assert.deepEqual((await editor.post('/console/room-imports', {})).body.error.fields, { file: 'required' });
   });
@@ -70,7 +70,7 @@ describe('importing', () => {
 
 describe('duplicates', () => {
   test('flags a row 24 m from a stored room and not a row 26 m from it', async () => {
-    const { editor, position, addRoom } = await createSite(system);
+    const { editor, position, addRoom } = await createRoomFixture(system);
     const room = await addRoom(0);
     const rows = await previewFile(editor, buildFile(position, [24, -26]));
 
@@ -79,14 +79,14 @@ describe('duplicates', () => {
   });
 
   test('flags a row next to a pending room', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     await addPendingRoom(await system.person(), position);
 
     assert.deepEqual(listStatuses(await previewFile(editor, buildFile(position, [5]))), ['duplicate']);
   });
 
   test('adds a flagged row only when it is confirmed', async () => {
-    const { editor, position, addRoom } = await createSite(system);
+    const { editor, position, addRoom } = await createRoomFixture(system);
     await addRoom(0);
     const file = buildFile(position, [10]);
 
@@ -97,7 +97,7 @@ describe('duplicates', () => {
 
 describe('importing a file again', () => {
   test('adds nothing, even with every row confirmed', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     const file = buildFile(position, [0, 0, 100]);
 
     assert.equal(await importFile(editor, file, [2, 3, 4]), 2);
@@ -105,7 +105,7 @@ describe('importing a file again', () => {
   });
 
   test('adds each room once when the imports run concurrently', async () => {
-    const { position } = await createSite(system);
+    const { position } = await createRoomFixture(system);
     const editors = await Promise.all([1, 2, 3, 4].map(() => system.person({ role: 'editor' })));
     const counts = await Promise.all(editors.map((editor) => importFile(editor, buildFile(position, [0, 100, 200]))));
 
@@ -113,7 +113,7 @@ describe('importing a file again', () => {
   });
 
   test('does not restore a closed room', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     const file = buildFile(position, [0]);
     await importFile(editor, file);
     await editor.must.post(`/console/rooms/${(await findNearestRoom(position)).id}/close`);
@@ -122,7 +122,7 @@ describe('importing a file again', () => {
   });
 
   test('does not restore a room that was merged twice over', async () => {
-    const { editor, position, addRoom, mergeRoom } = await createSite(system);
+    const { editor, position, addRoom, mergeRoom } = await createRoomFixture(system);
     const file = buildFile(position, [0]);
     await importFile(editor, file);
     const firstTarget = await addRoom(200);
@@ -134,7 +134,7 @@ describe('importing a file again', () => {
   });
 
   test('still flags a row after its neighbour was merged into a distant room', async () => {
-    const { editor, position, addRoom, mergeRoom } = await createSite(system);
+    const { editor, position, addRoom, mergeRoom } = await createRoomFixture(system);
     const target = await addRoom(200);
     await mergeRoom(await addRoom(0), target);
     const [row] = await previewFile(editor, buildFile(position, [10]));
@@ -143,7 +143,7 @@ describe('importing a file again', () => {
   });
 
   test('recognizes an OpenStreetMap element that was renamed and moved', async () => {
-    const { editor, position } = await createSite(system);
+    const { editor, position } = await createRoomFixture(system);
     await importFile(editor, buildGeoJson([buildOsmNode(2, position, { changing_table: 'yes' })]));
     const editedNode = buildOsmNode(2, moveNorth(position, 80), { changing_table: 'yes', name: 'Керуен' });
 

@@ -4,17 +4,18 @@ import { MINUTE_MS } from '@botam/domain';
 import { drawRoomPicture } from '../../dev/demo/roomPicture.js';
 import { addPendingRoom, buildPhotoUpload } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { createSite, reportRoomProblem } from './support/roomAdmin.js';
-import { createUsers, fetchRoom, reportThreeTimes } from './support/rooms.js';
+import { addReports } from './support/moderation.js';
+import { createRoomFixture, reportRoomProblem } from './support/roomAdmin.js';
+import { createUsers, fetchRoom } from './support/rooms.js';
 
 const system = await startTestSystem();
 const { guest, clock } = system;
 after(system.stop);
 
 async function createRoomPair() {
-  const site = await createSite(system);
+  const fixture = await createRoomFixture(system);
   const [user] = await createUsers(system, 1);
-  return { ...site, user, target: await site.addRoom(0), duplicate: await site.addRoom(10) };
+  return { ...fixture, user, target: await fixture.addRoom(0), duplicate: await fixture.addRoom(10) };
 }
 
 async function postReview(user, room, stars) {
@@ -64,7 +65,7 @@ test("prefers a user's visible review to a newer hidden one", async () => {
   await postReview(user, target, 5);
   await postReview(user, duplicate, 1);
   const { ownReview } = await fetchRoom(user, duplicate.id);
-  await reportThreeTimes(system, { targetType: 'review', targetId: ownReview.id, reason: 'spam' });
+  await addReports(system, { type: 'review', id: ownReview.id }, 3);
   await mergeRoom(duplicate, target);
 
   assert.deepEqual(await getRating(target), { rating: 5, reviewCount: 1 });
@@ -82,14 +83,14 @@ test('keeps the reviews of different deleted users', async () => {
   assert.deepEqual(await getRating(target), { rating: 4.5, reviewCount: 2 });
 });
 
-test('loses no review that was accepted during the merge', async () => {
+test('applies every review that is sent during the merge', async () => {
   const { mergeRoom, target, duplicate } = await createRoomPair();
   const users = await createUsers(system, 6);
   const reviewRequests = users.map((user) => postReview(user, duplicate, 4));
   assert.equal((await mergeRoom(duplicate, target)).status, 204);
-  const accepted = (await Promise.all(reviewRequests)).filter(({ status }) => status === 200);
+  await Promise.all(reviewRequests);
 
-  assert.equal((await getRating(target)).reviewCount, accepted.length);
+  assert.equal((await getRating(target)).reviewCount, users.length);
 });
 
 test('publishes the photos of a pending duplicate on the target', async () => {

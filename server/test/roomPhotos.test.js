@@ -6,7 +6,8 @@ import { MAX_PHOTO_BYTES } from '@botam/domain';
 import sharp from 'sharp';
 import { addPendingRoom, buildPhotoUpload } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { createRoom, fetchRoom, reportThreeTimes } from './support/rooms.js';
+import { addReports } from './support/moderation.js';
+import { createRoom, fetchRoom } from './support/rooms.js';
 
 const createImage = (width, height) => sharp({ create: { width, height, channels: 3, background: 'pink' } });
 
@@ -158,7 +159,7 @@ describe('access', () => {
 
   test('a hidden photo is neither listed nor served', async () => {
     const photoId = await addPhoto(JPEG);
-    await reportThreeTimes(system, { targetType: 'photo', targetId: photoId, reason: 'other' });
+    await addReports(system, { type: 'photo', id: photoId }, 3);
 
     assert.deepEqual((await fetchRoom(system.guest, room.id)).photos, []);
     assert.deepEqual(await fetchStatuses(photoId, [system.guest, author]), [404, 404]);

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { after, before, beforeEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { createRoom, createUsers, fetchRoom, reportThreeTimes } from './support/rooms.js';
+import { addReports } from './support/moderation.js';
+import { createRoom, createUsers, fetchRoom } from './support/rooms.js';
 
 let system;
 let room;
@@ -27,12 +28,12 @@ async function fetchRating() {
 
 async function hideOwnReview() {
   const { ownReview } = await fetchRoom(author, room.id);
-  await reportThreeTimes(system, { targetType: 'review', targetId: ownReview.id, reason: 'other' });
+  await addReports(system, { type: 'review', id: ownReview.id }, 3);
 }
 
 test('a review exposes only the id and display name of its author', async () => {
   await postReview(author, { stars: 5, text: ' Чисто и тихо ' });
-  const [{ id, createdAt, ...fields }] = await fetchReviews();
+  const [{ id, cursor, createdAt, ...fields }] = await fetchReviews();
   assert.deepEqual(fields, {
     stars: 5,
     text: 'Чисто и тихо',
@@ -56,6 +57,14 @@ test('an edit replaces the stars in the rating', async () => {
   await postReview(author, { stars: 5 });
   await postReview(author, { stars: 2 });
   assert.deepEqual(await fetchRating(), { rating: 2, reviewCount: 1 });
+});
+
+test('an edit moves the review to the top of the list', async () => {
+  const [other] = await createUsers(system, 1);
+  await postReview(author, { stars: 5 });
+  await postReview(other, { stars: 4 });
+  await postReview(author, { stars: 2 });
+  assert.equal((await fetchReviews())[0].authorId, author.id);
 });
 
 test('simultaneous reviews by one user leave one review', async () => {

@@ -4,7 +4,8 @@ import { after, before, describe, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { addApprovedRoom, addPendingRoom, buildRoom, moveNorth } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { fetchRoom, reportThreeTimes } from './support/rooms.js';
+import { addReports } from './support/moderation.js';
+import { fetchRoom } from './support/rooms.js';
 
 let system;
 let editor;
@@ -143,7 +144,7 @@ describe('a closed room', () => {
 
 test('three problem reports do not hide a room', async () => {
   const room = await addApprovedRoom({ editor });
-  await reportThreeTimes(system, { targetType: 'room', targetId: room.id, reason: 'other' });
+  await addReports(system, { type: 'room', id: room.id }, 3);
   assert.equal(await isListed(room), true);
 });
 

@@ -1,8 +1,8 @@
 import { MAX_ANSWERS_PER_QUESTION } from '@botam/domain';
 import sql from 'sql-template-tag';
 import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
+import { ANSWER_BLOCKER_IDS, isAnswerVisible, isQuestionVisible, isThreadVisible } from '../db/postVisibility.js';
 import { selectPostColumns } from './postColumns.js';
-import { ANSWER_BLOCKER_IDS, isAnswerVisible, isQuestionVisible, isThreadVisible } from './visibility.js';
 
 const THREAD_PAGE_SIZE = 100;
 

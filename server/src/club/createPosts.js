@@ -1,6 +1,6 @@
 import { Refusal } from '@botam/domain';
 import { orNotFound } from '../http/validate.js';
-import { createNotice } from '../notices/createNotice.js';
+import { createNotice } from '../notices/writes.js';
 import { findVisibleAnswer, insertAnswer } from './answerQueries.js';
 import { findThreadQuestion, insertQuestion } from './questionQueries.js';
 import { emitToThread } from './threadEvents.js';

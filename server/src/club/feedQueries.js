@@ -1,8 +1,8 @@
 import { parseQuestionSearch } from '@botam/domain';
 import sql, { join, raw } from 'sql-template-tag';
 import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
+import { countVisibleAnswers, isQuestionVisible } from '../db/postVisibility.js';
 import { selectQuestionColumns } from './questionQueries.js';
-import { countVisibleAnswers, isQuestionVisible } from './visibility.js';
 
 const EXCERPT_LENGTH = 160;
 const RECENT_QUESTION_COUNT = 2000;

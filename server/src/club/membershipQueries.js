@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { isQuestionVisible } from './visibility.js';
+import { isQuestionVisible } from '../db/postVisibility.js';
 
 export async function listClubIds(db, userId) {
   const rows = await db.all(sql`select club_id as id from memberships where user_id = ${userId}`);

@@ -1,8 +1,8 @@
 import { extractSearchWords } from '@botam/domain';
 import sql from 'sql-template-tag';
 import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
+import { countVisibleAnswers, isThreadVisible } from '../db/postVisibility.js';
 import { selectPostColumns } from './postColumns.js';
-import { countVisibleAnswers, isThreadVisible } from './visibility.js';
 
 const QUESTION_COLUMNS = sql`${selectPostColumns(sql`q`)}, q.title, q.topic, q.club_id as "clubId"`;
 

@@ -1,4 +1,4 @@
-import { deleteNotices } from '../notices/createNotice.js';
+import { deleteSourceNotices, deleteTargetNotices } from '../notices/writes.js';
 import { describeAnswers, findVisibleAnswer, updateAnswerHidden } from './answerQueries.js';
 import { describeQuestions, findThreadQuestion, updateQuestionHidden } from './questionQueries.js';
 import { emitThreadChanged } from './threadEvents.js';
@@ -15,7 +15,7 @@ export const reportTargets = {
     describe: ({ db }, ids) => describeQuestions(db, ids),
     async setHidden(context, id, hidden) {
       await updateQuestionHidden(context.db, id, hidden);
-      if (hidden) await deleteNotices(context, { targetId: id });
+      if (hidden) await deleteTargetNotices(context, id);
       emitThreadChanged(context, id);
     },
   },
@@ -26,7 +26,7 @@ export const reportTargets = {
     async setHidden(context, id, hidden) {
       const updated = await updateAnswerHidden(context.db, id, hidden);
       if (!updated) return;
-      if (hidden) await deleteNotices(context, { sourceId: id });
+      if (hidden) await deleteSourceNotices(context, id);
       emitThreadChanged(context, updated.questionId);
     },
   },

@@ -6,21 +6,16 @@ import { insertLogEntry, isTextApproved } from './logQueries.js';
 import { countOpenReporters, upsertPostReport, upsertRoomReport } from './reportQueries.js';
 import { getTargetHooks, hideTarget, lockTarget } from './targets.js';
 
-async function assertVisible(context) {
-  const { targetType, targetId } = context.body;
-  orNotFound(await getTargetHooks(context, targetType).isVisible(context, targetId));
-}
-
 async function reportRoom(context) {
   const { db, user, body, now } = context;
-  await assertVisible(context);
-  await upsertRoomReport(db, { ...body, reporterId: user.id, now });
+  const targetId = orNotFound(await getTargetHooks(context, 'room').resolveId(context, body.targetId));
+  await upsertRoomReport(db, { ...body, targetId, reporterId: user.id, now });
 }
 
 async function reportPost(context) {
   const { db, user, body, now } = context;
   const target = orNotFound(await lockTarget(context, { type: body.targetType, id: body.targetId }));
-  await assertVisible(context);
+  orNotFound(await getTargetHooks(context, target.type).isVisible(context, target.id));
   if (target.authorId === user.id) throw new Refusal('own_post_report');
 
   await upsertPostReport(db, { target, reporterId: user.id, reason: body.reason, now });

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { POST_TYPES } from '@botam/domain';
 import sql from 'sql-template-tag';
-import { createNotice, deleteNotices } from '../notices/createNotice.js';
+import { createNotice, deleteSourceNotices } from '../notices/writes.js';
 
 /** Returns the `reportTargets` entry for `type` (see features.js). */
 export const getTargetHooks = ({ features }, type) =>
@@ -46,6 +46,6 @@ export async function hideTarget(context, { type, id, authorId, parentId }) {
 }
 
 export async function restoreTarget(context, { type, id }) {
-  await deleteNotices(context, { sourceId: id });
+  await deleteSourceNotices(context, id);
   await getTargetHooks(context, type).setHidden(context, id, false);
 }

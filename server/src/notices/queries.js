@@ -1,6 +1,6 @@
 import { MAX_LISTED_NOTICES } from '@botam/domain';
 import sql from 'sql-template-tag';
-import { isAnswerVisible, isThreadVisible } from '../club/visibility.js';
+import { isAnswerVisible, isThreadVisible } from '../db/postVisibility.js';
 
 /**
  * Selects the newest notices of `userId` that satisfy `condition`. Visibility and titles are resolved at read time, so

@@ -2,7 +2,6 @@ import { noticeIdsSchema, pushRegistrationSchema, uuid } from '@botam/domain';
 import * as z from 'zod';
 import { perHour } from '../http/rateLimit.js';
 import { orNotFound } from '../http/validate.js';
-import { emitNoticesChanged } from './createNotice.js';
 import {
   findPushToken,
   insertDeliveries,
@@ -11,6 +10,7 @@ import {
   markNoticesRead,
   upsertPushToken,
 } from './queries.js';
+import { emitNoticesChanged } from './writes.js';
 
 const tokenParams = z.object({ token: uuid });
 

@@ -1,19 +1,18 @@
 import { classifyImportRows, createFileError, MAX_IMPORT_BYTES } from '@botam/domain/roomImport/index.js';
-import multer from 'multer';
 import * as z from 'zod';
 import { perHour } from '../http/rateLimit.js';
+import { createFileReceiver } from '../http/upload.js';
+import { createWorkerRunner } from '../workers/pool.js';
 import { findImportedKeys, findNearbyRooms, insertImportedRooms, lockImports } from './importQueries.js';
-import { parseInWorker } from './parseInWorker.js';
 
-const parseUpload = multer({ limits: { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 1 } }).single('file');
+const receiveFile = createFileReceiver({
+  fieldName: 'file',
+  maxBytes: MAX_IMPORT_BYTES,
+  maxTextFields: 1,
+  createSizeError: () => createFileError('file_too_large'),
+});
 
-function receiveFile(request, response, next) {
-  parseUpload(request, response, (error) => {
-    if (error?.code === 'LIMIT_FILE_SIZE') next(createFileError('file_too_large'));
-    else if (error || !request.file) next(createFileError('required'));
-    else next();
-  });
-}
+const parseInWorker = createWorkerRunner(new URL('./parseWorker.js', import.meta.url), { maxThreads: 1 });
 
 const rowNumberList = z
   .string()

@@ -1,5 +1,6 @@
+import { approvalRoutes } from './approvalRoutes.js';
 import { importRoutes } from './importRoutes.js';
 import { problemRoutes } from './problemRoutes.js';
 import { roomRoutes } from './roomRoutes.js';
 
-export const roomAdmin = { routes: [...roomRoutes, ...problemRoutes, ...importRoutes] };
+export const roomAdmin = { routes: [...roomRoutes, ...approvalRoutes, ...problemRoutes, ...importRoutes] };

@@ -1,6 +1,6 @@
 import { Refusal } from '@botam/domain';
 import { orNotFound } from '../http/validate.js';
-import { createNotice, deleteNotices } from '../notices/createNotice.js';
+import { createNotice, deleteSourceNotices } from '../notices/writes.js';
 import { emitRoomChanged } from '../rooms/events.js';
 import { deleteRoom } from '../rooms/roomQueries.js';
 import {
@@ -27,7 +27,7 @@ export async function mergeRooms(context, roomIds) {
   // Merging a rejected room would publish the photos that it may have been rejected for.
   if (target.status !== 'approved' || duplicate.status === 'rejected') throw new Refusal('room_not_approved');
 
-  for (const { id } of await deleteSupersededReviews(db, roomIds)) await deleteNotices(context, { sourceId: id });
+  for (const { id } of await deleteSupersededReviews(db, roomIds)) await deleteSourceNotices(context, id);
   await combineRepeatedProblems(db, roomIds);
   await moveRoomRecords(db, roomIds);
   await resolveProblemsByReason(context, targetId, 'duplicate');

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { listPage } from './pagination.js';
+import { selectNumberedPage } from '../db/numberedPages.js';
 
 // `reporter_id` is left out: an editor never learns who reported a problem.
 const PROBLEM_COLUMNS = sql`
@@ -11,7 +11,7 @@ const PROBLEM_SOURCE = sql`from reports p join rooms r on r.id = p.target_id whe
 export function listProblems(db, { state, ...pagination }) {
   const source = sql`${PROBLEM_SOURCE} and p.state = ${state}`;
   const order = state === 'open' ? sql`p.created_at, p.id` : sql`p.resolved_at desc, p.id`;
-  return listPage(db, { columns: PROBLEM_COLUMNS, source, order }, pagination);
+  return selectNumberedPage(db, { columns: PROBLEM_COLUMNS, source, order }, pagination);
 }
 
 export const listOpenRoomProblems = (db, roomId) =>

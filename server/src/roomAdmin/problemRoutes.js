@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { pageQuery } from '../db/numberedPages.js';
 import { idParams, orNotFound } from '../http/validate.js';
-import { pageQuery } from './pagination.js';
 import { listProblems, resolveProblem } from './problemQueries.js';
 
 export const problemRoutes = [

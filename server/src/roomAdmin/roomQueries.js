@@ -1,7 +1,7 @@
 import { foldForSearch } from '@botam/domain';
 import sql, { join } from 'sql-template-tag';
+import { selectNumberedPage } from '../db/numberedPages.js';
 import { ROOM_COLUMNS } from '../rooms/roomQueries.js';
-import { listPage } from './pagination.js';
 
 const NEIGHBOUR_LIMIT = 5;
 const NEIGHBOUR_RADIUS_METRES = 1000;
@@ -21,7 +21,7 @@ export function listRooms(db, { status, districtId, search, ...pagination }) {
 
   const source = sql`from rooms r where ${join(conditions, ' and ')}`;
   const order = status === 'pending' ? sql`r.created_at, r.id` : sql`r.created_at desc, r.name, r.id`;
-  return listPage(db, { columns: EDITOR_ROOM_COLUMNS, source, order }, pagination);
+  return selectNumberedPage(db, { columns: EDITOR_ROOM_COLUMNS, source, order }, pagination);
 }
 
 export const findRoom = (db, id) => db.one(sql`select ${EDITOR_ROOM_COLUMNS} from rooms r where r.id = ${id}`);

@@ -1,14 +1,14 @@
 import { districtId, optionalText, Refusal, ROOM_STATUSES, uuid } from '@botam/domain';
 import { roomCorrectionSchema } from '@botam/domain/roomImport/index.js';
 import * as z from 'zod';
+import { pageQuery } from '../db/numberedPages.js';
 import { idParams, orNotFound } from '../http/validate.js';
-import { deletePhotos } from '../photos/photoFiles.js';
-import { listRoomPhotos } from '../photos/queries.js';
 import { emitRoomChanged } from '../rooms/events.js';
-import { lockWritableRoom } from '../rooms/guards.js';
-import { updateRoomStatus } from '../rooms/roomQueries.js';
+import { assertRoomStatus } from '../rooms/guards.js';
+import { deletePhotos } from '../rooms/photos/photoFiles.js';
+import { listRoomPhotos } from '../rooms/photos/queries.js';
+import { lockVisibleRoom, updateRoomStatus } from '../rooms/roomQueries.js';
 import { mergeRooms } from './mergeRooms.js';
-import { pageQuery } from './pagination.js';
 import { listOpenRoomProblems, resolveProblemsByReason } from './problemQueries.js';
 import { findRoom, listNeighbours, listRooms, updateRoom } from './roomQueries.js';
 
@@ -24,9 +24,10 @@ async function getRoomDetails({ db, params }) {
 }
 
 async function setPublishedStatus(context, status) {
-  await lockWritableRoom(context, ['approved', 'closed']);
-  await updateRoomStatus(context.db, context.params.id, { status });
-  emitRoomChanged(context, context.params.id);
+  const { db, user, params } = context;
+  assertRoomStatus(await lockVisibleRoom(db, params.id, user), ['approved', 'closed']);
+  await updateRoomStatus(db, params.id, { status });
+  emitRoomChanged(context, params.id);
 }
 
 export const roomRoutes = [

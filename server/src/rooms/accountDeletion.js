@@ -1,14 +1,11 @@
-import sql from 'sql-template-tag';
-import { deletePhotos } from '../photos/photoFiles.js';
 import { emitRoomChanged } from './events.js';
+import { deletePhotos } from './photos/photoFiles.js';
 import { deleteUserReviews } from './reviewQueries.js';
 import { deleteRoom, lockUnpublishedRooms } from './roomQueries.js';
 
 /** Deletes the user's photos and unpublished rooms, and with `query.erasePosts` the reviews. Published rooms stay. */
 export async function deleteUserRoomData(context) {
   const { db, user, query } = context;
-  // Waits for an upload in progress. Otherwise the cascade would delete its row and leave its files.
-  await db.run(sql`select from users where id = ${user.id} for no key update`);
 
   await deletePhotos(context, { userId: user.id });
   for (const { id } of await lockUnpublishedRooms(db, user.id)) {

@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
-import { getPhotoFileName } from '../photos/photoFiles.js';
-import { findVisiblePhoto } from '../photos/queries.js';
 import { emitRoomChanged } from './events.js';
-import { findVisibleRoom, isRoomVisibleTo } from './roomQueries.js';
+import { lockCurrentRoom } from './guards.js';
+import { getPhotoFileName } from './photos/photoFiles.js';
+import { findVisiblePhoto } from './photos/queries.js';
+import { isRoomVisibleTo } from './roomQueries.js';
 
 /** Returns the `describe` and `setHidden` hooks for `table`, whose rows belong to a room and are aliased `t`. */
 function createRoomChildTarget(table, contentColumns) {
@@ -32,7 +33,7 @@ const findVisibleReview = (db, id, user) =>
 
 export const reportTargets = {
   room: {
-    isVisible: async ({ db, user }, id) => Boolean(await findVisibleRoom(db, id, user)),
+    resolveId: async (context, id) => (await lockCurrentRoom(context, id))?.id,
   },
   review: {
     ...createRoomChildTarget(sql`reviews`, sql`t.text, t.stars`),

@@ -1,20 +1,22 @@
-import sql, { empty } from 'sql-template-tag';
-import { isAuthorBlocked } from '../club/visibility.js';
+import sql from 'sql-template-tag';
+import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
+import { isAuthorBlocked } from '../db/postVisibility.js';
 
 const OWN_REVIEW_LIMIT = 500;
 
 const REVIEW_COLUMNS = sql`v.id, v.stars, v.text, v.created_at as "createdAt"`;
 
-/** Newest first. `after` is the `{ createdAt, id }` of the previous page's last review. */
-export const listRoomReviews = (db, { roomId, user, after, limit }) =>
-  db.all(sql`
-    select ${REVIEW_COLUMNS}, u.id as "authorId", u.display_name as "authorName",
-           coalesce(u.id = ${user?.id ?? null}, false) as "isOwn"
+/** Returns a page of reviews, newest first. `viewerId` is null for a guest. */
+export function listRoomReviews(db, viewerId, roomId, cursor = MAX_CURSOR) {
+  const query = sql`
+    select ${REVIEW_COLUMNS}, v.sequence_number as cursor, u.id as "authorId", u.display_name as "authorName",
+           coalesce(u.id = ${viewerId}, false) as "isOwn"
     from reviews v left join users u on u.id = v.user_id
-    where v.room_id = ${roomId} and not v.hidden and not ${isAuthorBlocked(user?.id ?? null, sql`v.user_id`)}
-      ${after ? sql`and (v.created_at, v.id) < (${after.createdAt}, ${after.id})` : empty}
-    order by v.created_at desc, v.id desc
-    limit ${limit}`);
+    where v.room_id = ${roomId} and v.sequence_number < ${cursor}
+      and not v.hidden and not ${isAuthorBlocked(viewerId, sql`v.user_id`)}
+    order by v.sequence_number desc`;
+  return selectPage(db, query);
+}
 
 export const findOwnReview = (db, roomId, userId) =>
   db.one(sql`select ${REVIEW_COLUMNS}, v.hidden from reviews v where v.user_id = ${userId} and v.room_id = ${roomId}`);
@@ -33,10 +35,10 @@ export const upsertReview = (db, { roomId, userId, stars, text, now }) =>
     insert into reviews (room_id, user_id, stars, text, created_at)
     values (${roomId}, ${userId}, ${stars}, ${text}, ${now})
     on conflict (user_id, room_id) do update
-    set stars = excluded.stars, text = excluded.text, created_at = excluded.created_at`);
+    set stars = excluded.stars, text = excluded.text, created_at = excluded.created_at, sequence_number = default`);
 
 export const deleteReview = (db, roomId, userId) =>
-  db.run(sql`delete from reviews where user_id = ${userId} and room_id = ${roomId}`);
+  db.one(sql`delete from reviews where user_id = ${userId} and room_id = ${roomId} returning id`);
 
 export const deleteUserReviews = (db, userId) =>
   db.all(sql`delete from reviews where user_id = ${userId} returning room_id as "roomId"`);

@@ -1,19 +1,24 @@
-import { Refusal, reviewFields, timestamp, uuid } from '@botam/domain';
-import * as z from 'zod';
-import { perHour } from '../http/rateLimit.js';
+import { Refusal, reviewFields } from '@botam/domain';
+import { cursorQuery } from '../db/cursorPages.js';
+import { perDay, perHour } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
+import { deleteSourceNotices } from '../notices/writes.js';
 import { emitRoomChanged } from './events.js';
-import { lockWritableRoom } from './guards.js';
+import { lockCurrentRoom, lockWritableRoom } from './guards.js';
 import { deleteReview, listOwnReviews, listRoomReviews, upsertReview } from './reviewQueries.js';
 import { findVisibleRoom } from './roomQueries.js';
 
-const PAGE_SIZE = 20;
+/** Does nothing when the user has no review of the room. */
+async function deleteOwnReview(context) {
+  const { db, user, params } = context;
+  const room = await lockCurrentRoom(context, params.id);
+  if (!room) return;
+  const review = await deleteReview(db, room.id, user.id);
+  if (!review) return;
 
-const cursorParam = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([timestamp, uuid]))
-  .transform(([createdAt, id]) => ({ createdAt: new Date(createdAt), id }));
+  await deleteSourceNotices(context, review.id);
+  emitRoomChanged(context, room.id);
+}
 
 export const reviewRoutes = [
   {
@@ -21,13 +26,10 @@ export const reviewRoutes = [
     path: '/rooms/:id/reviews',
     access: 'anyone',
     params: idParams,
-    query: z.object({ cursor: cursorParam.optional() }),
+    query: cursorQuery,
     async handle({ db, user, params, query }) {
       orNotFound(await findVisibleRoom(db, params.id, user));
-      const rows = await listRoomReviews(db, { roomId: params.id, user, after: query.cursor, limit: PAGE_SIZE + 1 });
-      const items = rows.slice(0, PAGE_SIZE);
-      const last = items.at(-1);
-      return { items, nextCursor: rows.length > PAGE_SIZE ? `${last.createdAt.toISOString()}_${last.id}` : null };
+      return listRoomReviews(db, user?.id ?? null, params.id, query.cursor);
     },
   },
   {
@@ -45,12 +47,12 @@ export const reviewRoutes = [
     queued: true,
     limit: perHour('reviews', 30),
     async handle(context) {
-      const { db, user, params, body, now } = context;
-      await lockWritableRoom(context);
+      const { db, user, body, now } = context;
+      const roomId = await lockWritableRoom(context);
       if (!user.displayName) throw new Refusal('display_name_required');
 
-      await upsertReview(db, { ...body, roomId: params.id, userId: user.id, now });
-      emitRoomChanged(context, params.id);
+      await upsertReview(db, { ...body, roomId, userId: user.id, now });
+      emitRoomChanged(context, roomId);
     },
   },
   {
@@ -59,10 +61,7 @@ export const reviewRoutes = [
     access: 'account',
     params: idParams,
     queued: true,
-    async handle(context) {
-      const { db, user, params } = context;
-      const rowCount = await deleteReview(db, params.id, user.id);
-      if (rowCount > 0) emitRoomChanged(context, params.id);
-    },
+    limit: perDay('review-deletions', 1000),
+    handle: deleteOwnReview,
   },
 ];

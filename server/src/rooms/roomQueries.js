@@ -66,9 +66,11 @@ export const findVisibleRoom = (db, id, user) =>
 /** Locks the row, so the room cannot be closed, merged or deleted until the transaction ends. */
 export const lockVisibleRoom = (db, id, user) =>
   db.one(sql`
-    select r.status, r.created_by as "authorId" from rooms r
+    select r.id, r.status, r.created_by as "authorId" from rooms r
     where r.id = ${id} and ${isRoomVisibleTo(user)}
     for no key update`);
+
+export const findMergeTarget = (db, id) => db.one(sql`select merged_into as id from merged_rooms where id = ${id}`);
 
 /** Returns the row count, which is 0 when `room.id` is taken. */
 export const insertRoom = (db, room, { userId, now }) =>

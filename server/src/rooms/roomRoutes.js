@@ -2,9 +2,9 @@ import { districtId, findDuplicateRoom, listCityDistrictIds, newRoomSchema, Refu
 import * as z from 'zod';
 import { perDay } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
-import { deleteNotices } from '../notices/createNotice.js';
-import { deletePhotos } from '../photos/photoFiles.js';
-import { listRoomPhotos } from '../photos/queries.js';
+import { deleteTargetNotices } from '../notices/writes.js';
+import { deletePhotos } from './photos/photoFiles.js';
+import { listRoomPhotos } from './photos/queries.js';
 import { findOwnReview } from './reviewQueries.js';
 import {
   deleteRoom,
@@ -82,6 +82,7 @@ export const roomRoutes = [
     access: 'account',
     params: idParams,
     queued: true,
+    limit: perDay('room-deletions', 1000),
     async handle(context) {
       const { db, user, params } = context;
       const { status, authorId } = orNotFound(await lockVisibleRoom(db, params.id, user));
@@ -89,7 +90,7 @@ export const roomRoutes = [
       if (status !== 'pending' && status !== 'rejected') throw new Refusal('room_not_pending');
 
       await deletePhotos(context, { roomId: params.id });
-      await deleteNotices(context, { targetId: params.id });
+      await deleteTargetNotices(context, params.id);
       await deleteRoom(db, params.id);
     },
   },

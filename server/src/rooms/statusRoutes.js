@@ -15,20 +15,20 @@ export const statusRoutes = [
     queued: true,
     limit: perHour('room-status', 60),
     async handle(context) {
-      const { db, user, params, body, now } = context;
+      const { db, user, body, now } = context;
       // The room's lock makes the check and the insert below atomic.
-      await lockWritableRoom(context);
+      const roomId = await lockWritableRoom(context);
       if (body.ageMs > STATUS_LIFETIME_MS) return;
 
       const report = { value: body.value, at: new Date(now - body.ageMs) };
-      const row = { ...report, roomId: params.id, userId: user.id };
+      const row = { ...report, roomId, userId: user.id };
       const conflict = await findConflictingReport(db, row);
       if (conflict) {
         throw new Refusal('status_too_soon', { retryAfter: Math.max(1, getStatusCooldownSeconds(conflict.at, now)) });
       }
 
       const isLatest = await insertStatusReport(db, row);
-      if (isLatest) emitRoomStatus(context, params.id, report);
+      if (isLatest) emitRoomStatus(context, roomId, report);
     },
   },
 ];

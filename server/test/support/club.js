@@ -25,10 +25,3 @@ export async function listNoticeKinds(system, client) {
   const rows = await system.db.all(sql`select kind from notices where user_id = ${client.id} order by id`);
   return rows.map(({ kind }) => kind);
 }
-
-/** Hides a post through reports from three new accounts. */
-export async function hideByReports(system, targetType, targetId) {
-  for (const reporter of await createMembers(system, 'Аружан', 'Жанар', 'Ольга')) {
-    await reporter.must.post('/reports', { targetType, targetId, reason: 'spam' });
-  }
-}

@@ -1,11 +1,12 @@
+import { postReport } from '../../../dev/moderation.js';
 import { addApprovedRoom, DOWNTOWN_ALMATY, moveNorth } from '../../../dev/rooms.js';
 
-let siteCount = 0;
+let fixtureCount = 0;
 
 /** Returns a new editor and a `position` 5 km from every earlier one, so that tests sharing a database do not interact. */
-export async function createSite(system) {
-  siteCount += 1;
-  const position = moveNorth(DOWNTOWN_ALMATY, siteCount * 5000);
+export async function createRoomFixture(system) {
+  fixtureCount += 1;
+  const position = moveNorth(DOWNTOWN_ALMATY, fixtureCount * 5000);
   const editor = await system.person({ role: 'editor' });
   return {
     editor,
@@ -16,7 +17,6 @@ export async function createSite(system) {
   };
 }
 
-export const reportRoomProblem = (user, room, reason, note) =>
-  user.must.post('/reports', { targetType: 'room', targetId: room.id, reason, note });
+export const reportRoomProblem = (user, { id }, reason, note) => postReport(user, { type: 'room', id }, reason, note);
 
 export const listIds = async (editor, path) => (await editor.must.get(`/console/${path}`)).items.map(({ id }) => id);

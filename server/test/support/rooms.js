@@ -8,8 +8,3 @@ export const fetchRoom = async (client, id) => (await client.must.get(`/rooms/${
 
 export const createUsers = (system, count) =>
   Promise.all(Array.from({ length: count }, () => system.person({ displayName: 'Дана' })));
-
-/** Reports the target as three different users, which hides a review or a photo. */
-export async function reportThreeTimes(system, report) {
-  for (const reporter of await createUsers(system, 3)) await reporter.must.post('/reports', report);
-}

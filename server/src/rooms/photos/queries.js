@@ -1,5 +1,5 @@
 import sql, { join } from 'sql-template-tag';
-import { isRoomVisibleTo } from '../rooms/roomQueries.js';
+import { isRoomVisibleTo } from '../roomQueries.js';
 
 const ROOM_PHOTO_LIMIT = 50;
 

@@ -1,8 +1,8 @@
 import { Refusal, roomRejectionSchema } from '@botam/domain';
 import { idParams, orNotFound } from '../http/validate.js';
-import { createNotice, deleteNotices } from '../notices/createNotice.js';
-import { emitRoomChanged } from './events.js';
-import { lockVisibleRoom, updateRoomStatus } from './roomQueries.js';
+import { createNotice, deleteTargetNotices } from '../notices/writes.js';
+import { emitRoomChanged } from '../rooms/events.js';
+import { lockVisibleRoom, updateRoomStatus } from '../rooms/roomQueries.js';
 
 /** Moves the room from one of `fromStatuses` to `status` and notifies its author. Repeating a decision does nothing. */
 async function decideRoom(context, { fromStatuses, status, rejectionReason }) {
@@ -12,7 +12,7 @@ async function decideRoom(context, { fromStatuses, status, rejectionReason }) {
   if (!fromStatuses.includes(room.status)) throw new Refusal('room_not_pending');
 
   await updateRoomStatus(db, params.id, { status, rejectionReason });
-  await deleteNotices(context, { targetId: params.id });
+  await deleteTargetNotices(context, params.id);
   await createNotice(context, { userId: room.authorId, kind: `room_${status}`, targetId: params.id });
   emitRoomChanged(context, params.id);
 }

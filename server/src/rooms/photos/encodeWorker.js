@@ -1,6 +1,7 @@
 import { PHOTO_LONG_EDGE_PX, Refusal } from '@botam/domain';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
+import { defineWorkerTask } from '../../workers/task.js';
 
 const THUMBNAIL_LONG_EDGE_PX = 480;
 // Above the 8192 × 6144 of a 50-megapixel phone camera.
@@ -35,13 +36,15 @@ async function openHeic(bytes) {
 const encodeJpeg = (image, longEdgePx) =>
   image.resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 80 }).toBuffer();
 
-/** Returns `{ images }` or `{ errorCode }`: a thrown Refusal would lose its class between threads. */
-export default async function encodeUpload(bytes) {
+/** Returns the `{ full, thumbnail }` JPEGs of an uploaded JPEG or HEIC. */
+async function encodeUpload(bytes) {
   try {
     const image = isJpeg(bytes) ? await openJpeg(bytes) : await openHeic(bytes);
     const full = await encodeJpeg(image, PHOTO_LONG_EDGE_PX);
-    return { images: { full, thumbnail: await encodeJpeg(sharp(full), THUMBNAIL_LONG_EDGE_PX) } };
+    return { full, thumbnail: await encodeJpeg(sharp(full), THUMBNAIL_LONG_EDGE_PX) };
   } catch (error) {
-    return { errorCode: error instanceof Refusal ? error.code : 'photo_unsupported' };
+    throw error instanceof Refusal ? error : new Refusal('photo_unsupported');
   }
 }
+
+export default defineWorkerTask(encodeUpload);

@@ -1,27 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES, MAX_ROOM_PHOTOS, Refusal } from '@botam/domain';
-import multer from 'multer';
+// On glibc, sharp must be loaded by the main thread so that its libraries outlive the workers.
+import 'sharp';
 import * as z from 'zod';
-import { perHour, spend } from '../http/rateLimit.js';
-import { idParams, orNotFound } from '../http/validate.js';
-import { emitRoomChanged } from '../rooms/events.js';
-import { lockWritableRoom } from '../rooms/guards.js';
-import { encodePhoto } from './encodePhoto.js';
+import { perDay, perHour, spend } from '../../http/rateLimit.js';
+import { createFileReceiver } from '../../http/upload.js';
+import { idParams, orNotFound } from '../../http/validate.js';
+import { createWorkerRunner } from '../../workers/pool.js';
+import { emitRoomChanged } from '../events.js';
+import { lockWritableRoom } from '../guards.js';
 import { deletePhotos, getPhotoFileName, PHOTO_SIZES, savePhotoFiles } from './photoFiles.js';
 import { countUserPhotos, findVisiblePhoto, insertPhoto } from './queries.js';
 
 const UPLOAD_LIMIT = perHour('photos', 60);
 
-// The upload stays in memory, so a refused one leaves no file.
-const parseUpload = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } }).single('photo');
+const receivePhoto = createFileReceiver({
+  fieldName: 'photo',
+  maxBytes: MAX_PHOTO_BYTES,
+  createSizeError: () => new Refusal('photo_too_large'),
+});
 
-function receivePhoto(request, response, next) {
-  parseUpload(request, response, (error) => {
-    if (error?.code === 'LIMIT_FILE_SIZE') next(new Refusal('photo_too_large'));
-    else if (error || !request.file) next(new Refusal('invalid', { fields: { photo: 'required' } }));
-    else next();
-  });
-}
+const encodePhoto = createWorkerRunner(new URL('./encodeWorker.js', import.meta.url), { maxThreads: 2 });
 
 export const photoRoutes = [
   {
@@ -37,14 +36,14 @@ export const photoRoutes = [
       return encodePhoto(request.file.buffer);
     },
     async handle(context) {
-      const { db, user, params, prepared, now } = context;
-      await lockWritableRoom(context, ['approved', 'pending']);
-      if ((await countUserPhotos(db, params.id, user.id)) >= MAX_ROOM_PHOTOS) throw new Refusal('too_many_photos');
+      const { db, user, prepared, now } = context;
+      const roomId = await lockWritableRoom(context, ['approved', 'pending']);
+      if ((await countUserPhotos(db, roomId, user.id)) >= MAX_ROOM_PHOTOS) throw new Refusal('too_many_photos');
 
       const id = randomUUID();
-      await insertPhoto(db, { id, roomId: params.id, userId: user.id, now });
+      await insertPhoto(db, { id, roomId, userId: user.id, now });
       await savePhotoFiles(context, id, prepared);
-      emitRoomChanged(context, params.id);
+      emitRoomChanged(context, roomId);
     },
   },
   {
@@ -71,6 +70,7 @@ export const photoRoutes = [
     access: 'account',
     params: idParams,
     queued: true,
+    limit: perDay('photo-deletions', 1000),
     handle: (context) => deletePhotos(context, { id: context.params.id, userId: context.user.id }),
   },
 ];

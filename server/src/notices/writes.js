@@ -1,4 +1,4 @@
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { userChannel } from '../realtime/createRealtime.js';
 
 /** After the commit, tells every connected device of `userId` to refetch its notices. The event has no data. */
@@ -22,14 +22,16 @@ export async function createNotice(context, { userId, kind, targetId, sourceId =
   emitNoticesChanged(context, userId);
 }
 
-/** Deletes, within the current write, the notices that match every given id. At least one id is required. */
-export async function deleteNotices(context, { targetId, sourceId }) {
-  const conditions = [];
-  if (targetId) conditions.push(sql`target_id = ${targetId}`);
-  if (sourceId) conditions.push(sql`source_id = ${sourceId}`);
-
+async function deleteNotices(context, condition) {
   const rows = await context.db.all(sql`
-    with deleted as (delete from notices where ${join(conditions, ' and ')} returning user_id)
+    with deleted as (delete from notices where ${condition} returning user_id)
     select distinct user_id as "userId" from deleted`);
   for (const { userId } of rows) emitNoticesChanged(context, userId);
 }
+
+/** Deletes the notices that the post `sourceId` caused, including the one about its hiding. */
+export const deleteSourceNotices = (context, sourceId) => deleteNotices(context, sql`source_id = ${sourceId}`);
+
+/** Deletes the notices that open the question or room `targetId`. A 'post_hidden' notice belongs to its post. */
+export const deleteTargetNotices = (context, targetId) =>
+  deleteNotices(context, sql`target_id = ${targetId} and kind <> 'post_hidden'`);

@@ -1,4 +1,5 @@
-import { emitRoomChanged } from '../rooms/events.js';
+import { deleteSourceNotices } from '../../notices/writes.js';
+import { emitRoomChanged } from '../events.js';
 import { deletePhotoRows } from './queries.js';
 
 export const PHOTO_SIZES = ['full', 'thumbnail'];
@@ -20,6 +21,9 @@ export async function savePhotoFiles({ photos, afterRollback }, id, images) {
  */
 export async function deletePhotos(context, filter) {
   const rows = await deletePhotoRows(context.db, filter);
-  for (const { id } of rows) context.afterCommit(() => removePhotoFiles(context.photos, id));
+  for (const { id } of rows) {
+    await deleteSourceNotices(context, id);
+    context.afterCommit(() => removePhotoFiles(context.photos, id));
+  }
   for (const roomId of new Set(rows.map((row) => row.roomId))) emitRoomChanged(context, roomId);
 }
