@@ -1,6 +1,6 @@
 import { createI18n } from '@botam/mobile/src/i18n/createI18n.js';
+import { expectAccessible } from '../support/accessibility.js';
 import { expect, inDays, test } from '../support/fixtures.js';
-import { expectAccessible } from '../support/tour.js';
 
 const PREGNANT = { dueDate: inDays(50) };
 

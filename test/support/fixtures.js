@@ -8,6 +8,8 @@ export { expect };
 
 /** Each test has a `system` of its own, with the library published, and opens phones on it with `openPhone`. */
 export const test = base.extend({
+  tourLanguage: ['kk', { option: true }],
+
   appUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
