@@ -23,4 +23,8 @@ describe.each(Object.entries(PALETTES))('the %s palette', (name, palette) => {
 
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   });
+
+  test.each(['onToast', 'toastAction'])('gives %s a contrast of at least 4.5 on the toast', (tone) => {
+    expect(getContrastRatio(palette[tone], palette.toast)).toBeGreaterThanOrEqual(4.5);
+  });
 });

@@ -85,7 +85,9 @@ tour('Guide checklists', async ({ system, language, openPhone, stopAt }) => {
   await phone.button(t('checklists.editItem', { text: template.items[1][language] })).click();
   await expect(phone.button(t('common.save'))).toBeInViewport();
   await stopAt(phone, 'guide-checklist-item');
-  await phone.button(t('common.close')).click();
+  await phone.button(t('common.delete')).click();
+  await expect(phone.button(t('common.undo'))).toBeVisible();
+  await stopAt(phone, 'guide-checklist-undo');
 
   await phone.button(t('common.back')).click();
   await expect(phone.heading(t('checklists.mine'))).toBeVisible();

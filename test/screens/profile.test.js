@@ -29,6 +29,11 @@ tour('Profile', async ({ person, openPhone, stopAt }) => {
   }
 
   await phone.setSignal(false);
+  await row('profile.reviews').click();
+  await expect(phone.heading(t('common.offlineTitle'))).toBeVisible();
+  await stopAt(phone, 'profile-offline');
+  await phone.button(t('common.back')).click();
+
   await row('profile.otherChanges').click();
   await stopAt(phone, 'profile-other-changes');
   await row('stageChanges.end').click();

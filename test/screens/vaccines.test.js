@@ -1,7 +1,6 @@
 import { expect, inDays } from '../support/fixtures.js';
+import { matchPrefix } from '../support/guide.js';
 import { tour } from '../support/tour.js';
-
-const createPrefixPattern = (text) => new RegExp(`^${text}`);
 
 tour('Vaccinations of twins', async ({ openPhone, stopAt }) => {
   const phone = await openPhone({
@@ -16,7 +15,7 @@ tour('Vaccinations of twins', async ({ openPhone, stopAt }) => {
 
   await permissionHint.click();
   await expect(permissionHint).toBeHidden();
-  await phone.button(createPrefixPattern(`${t('vaccines.markGiven')}: `)).click();
+  await phone.button(matchPrefix(`${t('vaccines.markGiven')}: `)).click();
   await expect(phone.field(t('vaccines.form.givenOn'))).toBeVisible();
   await stopAt(phone, 'vaccines-mark');
 
@@ -29,7 +28,7 @@ tour('Vaccinations of twins', async ({ openPhone, stopAt }) => {
   await stopAt(phone, 'vaccines-list');
 
   await phone.tab(t('vaccines.views.calendar')).click();
-  const nextVisit = phone.button(createPrefixPattern(`${t('units.months', { count: 4 })}, `));
+  const nextVisit = phone.button(matchPrefix(`${t('units.months', { count: 4 })}, `));
   await expect(nextVisit).toBeVisible();
   await stopAt(phone, 'vaccines-calendar');
 

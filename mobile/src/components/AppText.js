@@ -2,8 +2,8 @@ import { Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TYPE } from '../constants/theme.js';
 
-// Large type grows less than body text does, as it does in the phone's own apps, so that long words still fit.
-const MOST_GROWTH = { title: 1.3, heading: 1.5 };
+// Headings scale less than body text, as in the platforms' own apps, so that long words still fit on a line.
+const MAX_FONT_SCALES = { title: 1.3, heading: 1.5, subheading: 1.8 };
 
 /** `tone` is a colour of the theme. `level` makes it a heading for the screen reader. */
 export default function AppText({ variant = 'body', tone = 'text', level, centered, style, ...props }) {
@@ -13,7 +13,7 @@ export default function AppText({ variant = 'body', tone = 'text', level, center
     <Text
       role={level ? 'heading' : undefined}
       aria-level={level}
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TYPE[variant], { color: colors[tone] }, centered && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS } from '../constants/theme.js';
+import { RADIUS, MAX_FONT_SCALE } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
@@ -19,32 +19,38 @@ export default function Button({
   ...props
 }) {
   const { colors } = useTheme();
-  const ink = kind === 'filled' ? 'onPrimary' : tone;
+  const labelTone = kind === 'filled' ? 'onPrimary' : tone;
   const backgroundColor = { filled: colors[tone], tonal: colors[`${tone}Tint`] }[kind];
-  const working = useRef(false);
+  const isPendingRef = useRef(false);
 
   // A double tap must not save or send twice.
-  async function press() {
-    if (working.current) return;
-    working.current = true;
+  async function handlePress() {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
     try {
       await onPress();
     } finally {
-      working.current = false;
+      isPendingRef.current = false;
     }
   }
 
   return (
     <Touchable
       label={spokenLabel}
-      onPress={press}
+      onPress={handlePress}
       busy={busy}
       style={[styles.button, kind !== 'plain' && styles.solid, { backgroundColor }, style]}
       {...props}
     >
-      {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
-      {icon && !busy && <Icon name={icon} tone={ink} size={22} />}
-      <AppText variant="strong" tone={ink} centered style={styles.label}>
+      {busy && <ActivityIndicator color={colors[labelTone]} aria-hidden />}
+      {icon && !busy && <Icon name={icon} tone={labelTone} size={22} />}
+      <AppText
+        variant="strong"
+        tone={labelTone}
+        centered
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -57,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS.control,
   },

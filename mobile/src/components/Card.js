@@ -5,7 +5,7 @@ import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
 /** `rows` tightens it for a list of Row. With `onPress` and a `label`, the whole card is one control. */
-export default function Card({ title, rows, style, children, ...props }) {
+export default function Card({ title, subtitle, rows, style, children, ...props }) {
   const { colors } = useTheme();
   const Surface = props.onPress ? Touchable : View;
   const look = { backgroundColor: colors.card, boxShadow: `0 2px 8px ${colors.shade}` };
@@ -13,9 +13,16 @@ export default function Card({ title, rows, style, children, ...props }) {
   return (
     <Surface style={[styles.card, rows && styles.rows, look, style]} {...props}>
       {title && (
-        <AppText variant="subheading" level={2} style={rows && styles.titleOverRows}>
-          {title}
-        </AppText>
+        <View style={rows && styles.titleOverRows}>
+          <AppText variant="subheading" level={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" tone="muted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
       )}
       {children}
     </Surface>

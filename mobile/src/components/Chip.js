@@ -1,38 +1,43 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip as PaperChip, useTheme } from 'react-native-paper';
-import { RADIUS, TYPE } from '../constants/theme.js';
+import { useTheme } from 'react-native-paper';
+import { RADIUS } from '../constants/theme.js';
+import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-/** Paper's chip is too low for a thumb, so it is only the face of a taller control: a 'checkbox' or a 'radio'. */
-export default function Chip({ label, icon, role = 'checkbox', checked, ...props }) {
+/** A 'checkbox' or a 'radio'. Not Paper's Chip, which is under 48 points high and truncates a label at large text. */
+export default function Chip({ label, icon, role = 'checkbox', checked, borderTone, ...props }) {
   const { colors } = useTheme();
   const tone = checked ? 'primary' : 'text';
-  const mark = checked ? 'check' : icon;
-  const look = {
+  const iconName = checked ? 'check' : icon;
+  const colorStyle = {
     backgroundColor: colors[checked ? 'primaryTint' : 'card'],
-    borderColor: colors[checked ? 'primary' : 'line'],
+    borderColor: colors[checked ? 'primary' : borderTone],
   };
 
   return (
     <Touchable label={label} role={role} checked={checked} style={styles.control} {...props}>
-      <View aria-hidden style={styles.face}>
-        <PaperChip
-          mode="outlined"
-          accessibilityRole="none"
-          icon={mark && (() => <Icon name={mark} size={18} tone={tone} />)}
-          style={[styles.chip, look]}
-          textStyle={[TYPE.label, { color: colors[tone] }]}
-        >
+      <View style={[styles.chip, iconName && styles.withIcon, colorStyle]}>
+        {iconName && <Icon name={iconName} size={18} tone={tone} />}
+        <AppText variant="label" tone={tone} style={styles.label}>
           {label}
-        </PaperChip>
+        </AppText>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { justifyContent: 'center', maxWidth: '100%' },
-  face: { pointerEvents: 'none' },
-  chip: { borderRadius: RADIUS.round, paddingVertical: 2 },
+  control: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  withIcon: { paddingLeft: 8 },
+  label: { flexShrink: 1 },
 });

@@ -33,6 +33,7 @@ export default function ChipGroup({ label, showLabel, options, value, onChange, 
           key={String(option.value)}
           label={option.label}
           icon={option.icon}
+          borderTone={scroll ? 'line' : 'outline'}
           role={isMultiple ? 'checkbox' : 'radio'}
           checked={isSelected(option.value)}
           onPress={() => selectOption(option.value)}

@@ -6,13 +6,15 @@ import Toast from './Toast.js';
 export default function FeedbackProvider({ children }) {
   const [message, setMessage] = useState(null);
   const [question, setQuestion] = useState(null);
+  const [toastOffset, setToastOffset] = useState(0);
   const hideMessage = useCallback(() => setMessage(null), []);
 
   const feedback = useMemo(
     () => ({
       toast: (text, options) => setMessage({ text, ...options }),
-      confirm: (words) =>
-        new Promise((onAnswer) => setQuestion({ ...words, onAnswer })).finally(() => setQuestion(null)),
+      setToastOffset,
+      confirm: (dialogProps) =>
+        new Promise((onAnswer) => setQuestion({ ...dialogProps, onAnswer })).finally(() => setQuestion(null)),
     }),
     [],
   );
@@ -20,7 +22,7 @@ export default function FeedbackProvider({ children }) {
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {message && <Toast {...message} onGone={hideMessage} />}
+      {message && <Toast {...message} bottomOffset={toastOffset} onGone={hideMessage} />}
       {question && <ConfirmDialog {...question} />}
     </FeedbackContext>
   );

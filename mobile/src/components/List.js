@@ -2,10 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { GAP, GUTTER } from '../constants/theme.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
-import Button from './Button.js';
+import FloatingButton from './FloatingButton.js';
 
 const Separator = () => <View style={styles.separator} />;
 const getItemId = ({ id }) => id;
@@ -22,10 +21,17 @@ function useDataWhileFocused(data) {
 
 /**
  * A long list of cards, for a `<Screen scroll={false}>`. Rows are recycled, so they must keep no state of their own.
+ * A covered screen keeps its previous `data`, so `renderItem` must accept an outdated item.
  * `action` holds the props of a Button that floats over its corner.
  */
 export default function List({ data, header, empty, action, onRefresh, ...props }) {
-  const { colors } = useTheme();
+  // The empty View adds a gap under `header` only when `header` renders something.
+  const headerView = (
+    <View style={styles.header}>
+      {header}
+      <View />
+    </View>
+  );
 
   return (
     <View style={styles.list}>
@@ -35,20 +41,20 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FROM_THE_TOP}
         refreshControl={useRefreshControl(onRefresh)}
-        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+        ListHeaderComponent={headerView}
         ListEmptyComponent={empty}
         ItemSeparatorComponent={Separator}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
         {...props}
       />
-      {action && <Button style={[styles.action, { boxShadow: `0 4px 12px ${colors.shade}` }]} {...action} />}
+      {action && <FloatingButton style={styles.action} {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  header: { gap: GAP, paddingBottom: GAP },
+  header: { gap: GAP },
   separator: { height: GAP },
-  action: { position: 'absolute', right: GUTTER, bottom: GUTTER, maxWidth: '90%', borderRadius: 16 },
+  action: { position: 'absolute', right: GUTTER, bottom: GUTTER },
 });

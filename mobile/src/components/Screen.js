@@ -1,12 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { use, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, GUTTER } from '../constants/theme.js';
-import { useRefreshControl } from '../hooks/useRefreshControl.js';
+import { GUTTER } from '../constants/theme.js';
+import { useFeedback } from '../context/FeedbackContext.js';
 import Backdrop from './Backdrop.js';
 import ScreenHeader from './ScreenHeader.js';
+import ScrollPane from './ScrollPane.js';
+
+// Without a footer, a toast still clears a FloatingButton.
+const MIN_TOAST_CLEARANCE = 76;
 
 /**
  * The frame of every screen: gradient, header, scrolling content, and a `footer` that stays above the keyboard.
@@ -15,11 +20,15 @@ import ScreenHeader from './ScreenHeader.js';
 export default function Screen({ footer, onRefresh, scroll = true, children, ...header }) {
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
-  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { setToastOffset } = useFeedback();
+  const bottomInset = tabBarHeight ?? insets.bottom;
+
+  const toastOffset = bottomInset + Math.max(footer ? footerHeight : 0, MIN_TOAST_CLEARANCE);
+  useFocusEffect(useCallback(() => setToastOffset(toastOffset), [setToastOffset, toastOffset]));
 
   const safeArea = { paddingTop: insets.top, paddingBottom: tabBarHeight === undefined ? insets.bottom : 0 };
-  const foot = footer && (
+  const footerView = footer && (
     <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
       {footer}
     </View>
@@ -30,21 +39,15 @@ export default function Screen({ footer, onRefresh, scroll = true, children, ...
       <ScreenHeader {...header} />
       {scroll ? (
         <>
-          <KeyboardAwareScrollView
-            bottomOffset={footerHeight + 48}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-          >
+          <ScrollPane bottomOffset={footerHeight + 48} onRefresh={onRefresh}>
             {children}
-          </KeyboardAwareScrollView>
-          {foot && <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>{foot}</KeyboardStickyView>}
+          </ScrollPane>
+          {footerView && <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>}
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>{children}</View>
-          {foot}
+          {footerView}
         </KeyboardAvoidingView>
       )}
     </Backdrop>
@@ -53,6 +56,5 @@ export default function Screen({ footer, onRefresh, scroll = true, children, ...
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: GAP, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 24 },
   footer: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
 });

@@ -1,7 +1,8 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../constants/theme.js';
+import { GUTTER, MAX_FONT_SCALE } from '../constants/theme.js';
+import { useLargeText } from '../hooks/useLargeText.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -13,19 +14,20 @@ export default function ScreenHeader({ title, subtitle, home, actions }) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0].key === key);
-  const titleVariant = home && title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
+  const isLargeText = useLargeText();
+  const titleVariant = home && !isLargeText && title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading';
 
   return (
     <View style={[styles.header, !isFirst && styles.withBack]}>
       {!isFirst && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
       <View style={styles.titles}>
         {title ? (
-          <AppText variant={titleVariant} level={1}>
+          <AppText variant={titleVariant} level={1} maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,36 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Searchbar, useTheme } from 'react-native-paper';
-import { FONT } from '../constants/theme.js';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { FONT, RADIUS, MAX_FONT_SCALE } from '../constants/theme.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 
+/** Not Paper's Searchbar, whose magnifier is a 40-point button that a screen reader stops at. */
 export default function SearchBar({ label, value, onChange, ...props }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
 
   return (
-    <Searchbar
-      placeholder={label}
-      aria-label={label}
-      role="searchbox"
-      value={value}
-      onChangeText={onChange}
-      autoCorrect={false}
-      maxLength={100}
-      icon={() => <Icon name="magnify" tone="muted" />}
-      searchAccessibilityLabel={t('common.search')}
-      onIconPress={Keyboard.dismiss}
-      clearAccessibilityLabel={t('common.clear')}
-      // Paper's own clear button stays within the screen reader's reach while it is invisible.
-      right={() => value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
-      style={{ backgroundColor: colors.card }}
-      inputStyle={styles.input}
-      {...props}
-    />
+    <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.line }]}>
+      <Icon name="magnify" tone="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        maxLength={100}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        returnKeyType="search"
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        style={[styles.input, { color: colors.text }]}
+        {...props}
+      />
+      {value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: FONT.regular, minHeight: 52 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, borderRadius: RADIUS.round, borderWidth: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: 12,
+    fontFamily: FONT.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { MAX_FONT_SCALE } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
 /** One of two or three `options`, each `{ value, label }`. With `tabs` it switches a view instead of setting a value. */
 export default function Segments({ label, options, value, onChange, tabs }) {
   const { colors } = useTheme();
-  const chosenLook = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
+  const selectedStyle = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
 
   return (
     <View
@@ -15,16 +16,21 @@ export default function Segments({ label, options, value, onChange, tabs }) {
       style={[styles.track, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
       {options.map((option) => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
             label={option.label}
-            {...(tabs ? { role: 'tab', selected: chosen } : { role: 'radio', checked: chosen })}
+            {...(tabs ? { role: 'tab', selected: isSelected } : { role: 'radio', checked: isSelected })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { minWidth: `${Math.floor(90 / options.length)}%` }, chosen && chosenLook]}
+            style={[styles.segment, { minWidth: `${Math.floor(90 / options.length)}%` }, isSelected && selectedStyle]}
           >
-            <AppText variant="strong" tone={chosen ? 'primary' : 'text'} centered>
+            <AppText
+              variant="strong"
+              tone={isSelected ? 'primary' : 'text'}
+              centered
+              maxFontSizeMultiplier={MAX_FONT_SCALE.header}
+            >
               {option.label}
             </AppText>
           </Touchable>

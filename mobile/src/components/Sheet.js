@@ -38,7 +38,7 @@ export default function Sheet({ title, onDismiss, children }) {
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
                 <View style={styles.header}>
-                  <AppText variant="subheading" level={2} style={styles.fill}>
+                  <AppText variant="subheading" level={2} style={styles.title}>
                     {title}
                   </AppText>
                   <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 8 },
+  title: { flex: 1, paddingVertical: 4 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -12, marginBottom: -4 },
 });

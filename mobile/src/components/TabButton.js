@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { MAX_FONT_SCALE } from '../constants/theme.js';
 import AppText from './AppText.js';
 import CountBadge from './CountBadge.js';
 import Icon from './Icon.js';
@@ -23,7 +24,12 @@ export default function TabButton({ icon, label, count, selected, onPress }) {
         <Icon name={icon} tone={tone} />
         <CountBadge count={count} />
       </View>
-      <AppText variant={selected ? 'label' : 'caption'} tone={tone} maxFontSizeMultiplier={1.2} style={styles.label}>
+      <AppText
+        variant={selected ? 'label' : 'caption'}
+        tone={tone}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.tabBar}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

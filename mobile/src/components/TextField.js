@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { FONT, RADIUS, TOUCH_SIZE } from '../constants/theme.js';
+import { FONT, RADIUS, TOUCH_SIZE, MAX_FONT_SCALE } from '../constants/theme.js';
 import AppText from './AppText.js';
 import ErrorText from './ErrorText.js';
 
 /**
  * A field of a react-hook-form, with its label above and its error or `hint` below. Near its `limit` it counts
- * characters, but never cuts what she typed or pasted. `bare` keeps the label for the screen reader only.
+ * characters, but never cuts the value. `bare` keeps the label for the screen reader only.
  */
 export default function TextField({ control, name, label, hint, limit, bare, trailing, onLeave, style, ...props }) {
   const { t } = useTranslation();
@@ -19,10 +19,11 @@ export default function TextField({ control, name, label, hint, limit, bare, tra
   const [focused, setFocused] = useState(false);
 
   const error = fieldState.error && t([`fields.${fieldState.error.message}`, 'fields.invalid']);
-  const edge = colors[(error && 'rose') || (focused && 'primary') || 'outline'];
+  const validBorderColor = focused ? colors.primary : colors.outline;
+  const borderColor = error ? colors.rose : validBorderColor;
   const note = value.length > limit * 0.8 ? `${value.length} / ${limit}` : !error && hint;
 
-  function leave() {
+  function handleBlur() {
     setFocused(false);
     onBlur();
     onLeave?.();
@@ -38,8 +39,8 @@ export default function TextField({ control, name, label, hint, limit, bare, tra
       <View
         style={[
           styles.box,
-          { borderColor: edge, backgroundColor: colors.card },
-          focused && { boxShadow: `0 0 0 1px ${edge}` },
+          { borderColor, backgroundColor: colors.card },
+          focused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
         <TextInput
@@ -49,7 +50,8 @@ export default function TextField({ control, name, label, hint, limit, bare, tra
           value={value}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
-          onBlur={leave}
+          onBlur={handleBlur}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.input}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}

@@ -14,6 +14,9 @@ export const TYPE = {
   caption: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
 };
 
+/** Limits for text in the parts of a screen that do not scroll, so that they leave room for the content. */
+export const MAX_FONT_SCALE = { tabBar: 1.1, header: 1.25, control: 1.5, input: 1.75 };
+
 export const RADIUS = { card: 20, control: 12, round: 999 };
 
 /** The least width and height of anything that can be tapped. */
@@ -38,9 +41,6 @@ const createTheme = (palette, { dark }) => ({
     surfaceVariant: palette.line,
     onSurface: palette.text,
     onSurfaceVariant: palette.muted,
-    inverseSurface: palette.text,
-    inverseOnSurface: palette.card,
-    inversePrimary: palette.primaryTint,
     error: palette.rose,
   },
 });

@@ -9,6 +9,7 @@ export default function ResendButton({ sentAt, ...props }) {
 
   return (
     <Button
+      kind="plain"
       label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
       disabled={seconds > 0}
       {...props}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import CamelCalf from '../art/CamelCalf.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
+import IconText from '../IconText.js';
 import Placeholder from '../Placeholder.js';
 import Screen from '../Screen.js';
-import IconText from './IconText.js';
 
 const BENEFITS = [
   { name: 'anonymous', icon: 'incognito', tone: 'primary' },

@@ -3,7 +3,7 @@ import { useImperativeHandle } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE } from '../../constants/theme.js';
+import { TOUCH_SIZE, MAX_FONT_SCALE } from '../../constants/theme.js';
 import { useCreatePost } from '../../hooks/useCreatePost.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useSingleSubmit } from '../../hooks/useSingleSubmit.js';
@@ -57,7 +57,7 @@ export default function Composer({ ref, question, answersById, onQueued }) {
       {anonymous && (
         <View style={styles.row}>
           <Icon name="incognito" size={18} tone="muted" />
-          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.5} style={styles.fill}>
+          <AppText variant="caption" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.header} style={styles.fill}>
             {t('club.composer.anonymous')}
           </AppText>
         </View>

@@ -1,14 +1,12 @@
 import { isMonthClub } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
-import { GAP, GUTTER } from '../../constants/theme.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useMemberships } from '../../hooks/useMemberships.js';
-import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
 import QueryState from '../QueryState.js';
 import Row from '../Row.js';
+import ScrollPane from '../ScrollPane.js';
 import SyncNote from '../SyncNote.js';
 import { getClubName } from './labels.js';
 
@@ -22,7 +20,7 @@ export default function MyClubs() {
   const { query, clubs, suggestedClubIds, joinClub } = useMemberships();
 
   return (
-    <ScrollView refreshControl={useRefreshControl(query.refetch)} contentContainerStyle={styles.content}>
+    <ScrollPane onRefresh={query.refetch}>
       <SyncNote />
       {clubs.length > 0 && (
         <Card rows>
@@ -57,10 +55,6 @@ export default function MyClubs() {
         <Row icon="forum" title={t('profile.posts')} onPress={() => navigate('MyPosts')} />
         <Row icon="hand-heart" title={t('profile.clubRules')} onPress={() => navigate('ClubRules')} />
       </Card>
-    </ScrollView>
+    </ScrollPane>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 24 },
-});

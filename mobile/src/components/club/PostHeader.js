@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
@@ -8,11 +9,12 @@ import { getAuthorName } from './labels.js';
 /** The author, age and menu button of a post. `note` is shown before the age. */
 export default function PostHeader({ post, note, now, menuLabel, onOpenMenu }) {
   const { t, format } = useLocale();
+  const isLargeText = useLargeText();
   const name = getAuthorName(post, t);
 
   return (
     <View style={styles.header}>
-      <Avatar post={post} />
+      {!isLargeText && <Avatar post={post} />}
       <View accessible style={styles.byline}>
         <AppText variant="strong">{post.isOwn ? t('club.ownName', { name }) : name}</AppText>
         <AppText variant="caption" tone="muted">

@@ -6,7 +6,7 @@ import Icon from '../Icon.js';
 
 const BASE_WIDTH = 212;
 // Part of the next card stays visible, to show that the row scrolls.
-const MAX_WINDOW_SHARE = 0.8;
+const MAX_WINDOW_SHARE = 0.85;
 
 export default function SuggestionCard({ suggestion }) {
   const { icon, tone, title, subtitle, onPress } = useGuideLink(suggestion);

@@ -1,11 +1,9 @@
 import { MINUTE_MS } from '@botam/domain';
-import { View } from 'react-native';
 import { deleteBan, fetchBans } from '../../api/moderation.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useModerationMutation, useModerationPages } from '../../hooks/useModeration.js';
 import { useNow } from '../../hooks/useToday.js';
-import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import { formatUserName } from './formatUserName.js';
@@ -28,17 +26,10 @@ export default function BanList() {
 
   function renderBan({ item }) {
     const name = formatUserName(item, t);
+    const reason = t(`ban.reasons.${item.reason}`);
     const liftLabel = t('moderation.bans.liftFor', { name });
     return (
-      <Card>
-        <View>
-          <AppText variant="subheading" level={2}>
-            {name}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {t(`ban.reasons.${item.reason}`)} · {format.ago(item.bannedAt, now)}
-          </AppText>
-        </View>
+      <Card title={name} subtitle={`${reason} · ${format.ago(item.bannedAt, now)}`}>
         <Button
           kind="tonal"
           label={t('moderation.bans.lift')}

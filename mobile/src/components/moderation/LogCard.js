@@ -4,7 +4,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
-import IconBadge from '../IconBadge.js';
+import RowIcon from '../RowIcon.js';
 import { formatUserName } from './formatUserName.js';
 
 const ICONS = {
@@ -40,7 +40,7 @@ export default function LogCard({ entry, onOpenTarget }) {
 
   return (
     <Card {...pressProps} style={styles.card}>
-      <IconBadge {...ICONS[action]} />
+      <RowIcon {...ICONS[action]} />
       <View style={styles.content}>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="caption">{subject}</AppText>

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
-import IconBadge from '../IconBadge.js';
+import IconText from '../IconText.js';
 import Tag from '../Tag.js';
 import BanSheet from './BanSheet.js';
 import { formatUserName } from './formatUserName.js';
@@ -16,15 +14,11 @@ export default function TargetAuthor({ target: { author, anonymous } }) {
 
   return (
     <Card>
-      <View style={styles.row}>
-        <IconBadge name={anonymous ? 'incognito' : 'account'} />
-        <View style={styles.content}>
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="caption" tone="muted">
-            {t(anonymous ? 'moderation.target.anonymous' : 'moderation.target.author')}
-          </AppText>
-        </View>
-      </View>
+      <IconText
+        icon={anonymous ? 'incognito' : 'account'}
+        title={name}
+        text={t(anonymous ? 'moderation.target.anonymous' : 'moderation.target.author')}
+      />
       {author?.banned && <Tag icon="account-cancel" tone="rose" text={t('moderation.target.banned')} />}
       {author?.role === 'mother' && !author.banned && (
         <Button
@@ -39,8 +33,3 @@ export default function TargetAuthor({ target: { author, anonymous } }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  content: { flex: 1 },
-});

@@ -7,7 +7,7 @@ import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
 import { GUTTER } from '../../constants/theme.js';
 import { useRoomSearch } from '../../hooks/useRoomQueries.js';
 import { ROOM_LISTS_KEY } from '../../store/roomCache.js';
-import Button from '../Button.js';
+import FloatingButton from '../FloatingButton.js';
 import IconButton from '../IconButton.js';
 import Note from '../Note.js';
 import SyncNote from '../SyncNote.js';
@@ -71,12 +71,12 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
           <IconButton
             icon="crosshairs-gps"
             tone="primary"
-            fill="primaryTint"
+            fill="card"
             label={t('nearby.recentre')}
             onPress={() => setCamera(createHomeCamera())}
           />
         )}
-        <Button {...addAction} style={styles.addButton} />
+        <FloatingButton {...addAction} />
       </View>
       {selectedRoom && (
         <RoomSheet room={selectedRoom} now={now} onOpen={handleOpenRoom} onDismiss={() => setSelectedRoomId(null)} />
@@ -97,5 +97,4 @@ const styles = StyleSheet.create({
     gap: 12,
     pointerEvents: 'box-none',
   },
-  addButton: { maxWidth: '100%', borderRadius: 16 },
 });

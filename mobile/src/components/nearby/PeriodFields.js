@@ -3,6 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useLargeText } from '../../hooks/useLargeText.js';
 import Button from '../Button.js';
 import ChipField from '../ChipField.js';
 import TextField from '../TextField.js';
@@ -11,6 +12,7 @@ import TextField from '../TextField.js';
 export default function PeriodFields({ form }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const { fields: periods, append, remove } = useFieldArray({ control: form.control, name: 'hours.periods' });
 
   // The number pad has no colon, so "930" is shown as "09:30" once the field loses focus.
@@ -20,7 +22,7 @@ export default function PeriodFields({ form }) {
   }
 
   const renderTimeField = (name, label) => (
-    <View style={styles.time}>
+    <View style={!isLargeText && styles.time}>
       <TextField
         control={form.control}
         name={name}
@@ -44,7 +46,7 @@ export default function PeriodFields({ form }) {
             showLabel={false}
             options={ALL_WEEKDAYS.map((value) => ({ value, label: t(`hours.weekdays.${value}`) }))}
           />
-          <View style={styles.times}>
+          <View style={[styles.times, !isLargeText && styles.timesInRow]}>
             {renderTimeField(`hours.periods.${index}.opens`, t('hours.opens'))}
             {renderTimeField(`hours.periods.${index}.closes`, t('hours.closes'))}
           </View>
@@ -67,6 +69,7 @@ export default function PeriodFields({ form }) {
 
 const styles = StyleSheet.create({
   period: { gap: 8, paddingTop: 8, borderTopWidth: 1 },
-  times: { flexDirection: 'row', gap: 8 },
+  times: { gap: 8 },
+  timesInRow: { flexDirection: 'row' },
   time: { flex: 1 },
 });

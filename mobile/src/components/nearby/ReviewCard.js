@@ -1,6 +1,7 @@
 import { todayInAlmaty } from '@botam/domain';
 import { StyleSheet, View } from 'react-native';
 import { STAR_VALUES } from '../../constants/rooms.js';
+import { useLargeText } from '../../hooks/useLargeText.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -12,12 +13,15 @@ import WriteState from '../WriteState.js';
 /** `actions` holds the props of IconButtons. */
 export default function ReviewCard({ review, title, actions }) {
   const { t, format } = useLocale();
+  const isLargeText = useLargeText();
+  const titleText = <AppText variant="strong">{title}</AppText>;
 
   return (
     <Card style={styles.card}>
+      {isLargeText && titleText}
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText variant="strong">{title}</AppText>
+          {!isLargeText && titleText}
           <View style={styles.details}>
             <View accessible role="img" aria-label={t('reviews.stars', { stars: review.stars })} style={styles.stars}>
               {STAR_VALUES.map((value) => (

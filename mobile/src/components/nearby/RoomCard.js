@@ -1,6 +1,7 @@
 import { getDisplayStatus } from '@botam/domain';
 import { StyleSheet, View } from 'react-native';
 import { AMENITY_ICONS } from '../../constants/rooms.js';
+import { useLargeText } from '../../hooks/useLargeText.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { describeOpening, describeRating, formatDistance } from '../../i18n/roomText.js';
 import AppText from '../AppText.js';
@@ -11,6 +12,7 @@ import StatusTag from './StatusTag.js';
 export default function RoomCard({ room, now, onPress }) {
   const locale = useLocale();
   const { t, format } = locale;
+  const isLargeText = useLargeText();
   const status = getDisplayStatus(room, now);
   const distance = room.distanceMetres === undefined ? null : formatDistance(room.distanceMetres, locale);
   const location = room.directions || room.address || t(`room.placeTypes.${room.placeType}`);
@@ -31,7 +33,7 @@ export default function RoomCard({ room, now, onPress }) {
   return (
     <Card label={spokenParts.filter(Boolean).join(', ')} onPress={onPress}>
       <View style={styles.summary}>
-        <View style={styles.titleLine}>
+        <View style={!isLargeText && styles.titleLine}>
           <AppText variant="subheading" style={styles.name}>
             {room.name}
           </AppText>
@@ -67,7 +69,7 @@ export default function RoomCard({ room, now, onPress }) {
 const styles = StyleSheet.create({
   summary: { gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   icons: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -44,7 +44,7 @@ export default function RoomDetail({ room, clockOffsetMs }) {
     const title = item.isOwn ? t('reviews.own') : (item.authorName ?? t('club.deletedUser'));
     const action = item.isOwn
       ? { icon: 'pencil-outline', label: t('reviews.editOrDelete'), onPress: () => handleWriteReview() }
-      : { icon: 'dots-horizontal', label: t('reviews.menu', { name: title }), onPress: () => handleOpenMenu(item) };
+      : { icon: 'dots-vertical', label: t('reviews.menu', { name: title }), onPress: () => handleOpenMenu(item) };
     return <ReviewCard review={item} title={title} actions={[action]} />;
   }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
+import { MAX_FONT_SCALE } from '../../constants/theme.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ButtonRow from '../ButtonRow.js';
@@ -9,7 +10,7 @@ export default function StatusButtons({ onReport }) {
 
   return (
     <>
-      <AppText variant="caption" tone="muted" centered maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" tone="muted" centered maxFontSizeMultiplier={MAX_FONT_SCALE.header}>
         {t('room.reportPrompt')}
       </AppText>
       <ButtonRow>

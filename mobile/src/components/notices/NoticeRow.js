@@ -4,7 +4,7 @@ import { RADIUS } from '../../constants/theme.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import IconBadge from '../IconBadge.js';
+import RowIcon from '../RowIcon.js';
 
 const ICONS = {
   answer: { name: 'message-text', tone: 'primary' },
@@ -41,7 +41,7 @@ export default function NoticeRow({ group, now, onPress }) {
 
   return (
     <Card label={label} onPress={onPress} style={styles.card}>
-      <IconBadge name={ICONS[kind].name} tone={isRead ? 'muted' : ICONS[kind].tone} />
+      <RowIcon name={ICONS[kind].name} tone={isRead ? 'muted' : ICONS[kind].tone} />
       <View style={styles.content}>
         <AppText variant={isRead ? 'body' : 'strong'}>{headline}</AppText>
         {targetTitle ? <AppText variant="caption">{targetTitle}</AppText> : null}

@@ -45,6 +45,13 @@ export default function ActionTick({ week, quiet, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tick: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, borderRadius: RADIUS.control },
+  tick: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: RADIUS.control,
+  },
   words: { flex: 1 },
 });

@@ -19,15 +19,7 @@ export default function DoseCard({ dose, onMark }) {
   const markLabel = t(dose.isMarked ? 'vaccines.editMark' : 'vaccines.markDose');
 
   return (
-    <Card>
-      <View>
-        <AppText variant="subheading" level={2}>
-          {name}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {dose.abbreviation[language]}
-        </AppText>
-      </View>
+    <Card title={name} subtitle={dose.abbreviation[language]}>
       <Tag {...getStatusAppearance(dose)} text={formatStatus(dose)} />
       {dose.hasDateConflict && <Note text={t('vaccines.dateConflictNote')} />}
       {dose.isShifted && <Note text={t(dose.isTentative ? 'vaccines.previousPendingNote' : 'vaccines.shiftedNote')} />}

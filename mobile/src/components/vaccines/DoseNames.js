@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useVaccineFormat } from '../../hooks/useVaccines.js';
 import AppText from '../AppText.js';
@@ -7,9 +8,10 @@ import AppText from '../AppText.js';
 export default function DoseNames({ doses, visitDate }) {
   const { language } = useLocale();
   const { formatStatus } = useVaccineFormat();
+  const isLargeText = useLargeText();
 
   return doses.map((dose) => (
-    <View key={dose.id} style={styles.dose}>
+    <View key={dose.id} style={[styles.dose, !isLargeText && styles.indented]}>
       <AppText>{dose.name[language]}</AppText>
       {dose.date !== visitDate && (
         <AppText variant="caption" tone="amber">
@@ -21,6 +23,7 @@ export default function DoseNames({ doses, visitDate }) {
 }
 
 const styles = StyleSheet.create({
+  dose: { paddingBottom: 4 },
   // Aligned with the title of the Row above.
-  dose: { paddingLeft: 52, paddingBottom: 4 },
+  indented: { paddingLeft: 52 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { fetchBlocks } from '../../api/club.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
-import IconText from '../../components/club/IconText.js';
+import IconText from '../../components/IconText.js';
 import List from '../../components/List.js';
 import Placeholder from '../../components/Placeholder.js';
 import QueryState from '../../components/QueryState.js';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
-import IconText from '../../components/club/IconText.js';
+import IconText from '../../components/IconText.js';
 import SupportRow from '../../components/profile/SupportRow.js';
 import Screen from '../../components/Screen.js';
 import { useAccount } from '../../hooks/useAccount.js';

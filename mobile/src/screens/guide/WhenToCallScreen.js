@@ -37,7 +37,6 @@ export default function WhenToCallScreen({ navigation, route }) {
     >
       {options.length > 1 && (
         <ChipGroup
-          scroll
           label={t('whenToCall.topic')}
           options={options}
           value={selected.value}

@@ -1,5 +1,4 @@
 import { districtLabel, mergeRoomLists } from '@botam/domain';
-import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import List from '../../components/List.js';
 import LiveRooms from '../../components/nearby/LiveRooms.js';
@@ -33,10 +32,7 @@ export default function MyRoomsScreen({ navigation }) {
         };
 
     return (
-      <Card title={name} {...link}>
-        <AppText variant="caption" tone="muted">
-          {details}
-        </AppText>
+      <Card title={name} subtitle={details} {...link}>
         {entry ? <WriteState entry={entry} /> : <StatusTag status={status} />}
       </Card>
     );

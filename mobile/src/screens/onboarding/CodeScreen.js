@@ -46,12 +46,7 @@ export default function CodeScreen({ route }) {
       step={2}
       title={t('signIn.codeTitle')}
       lead={t('signIn.codeLead', { contact: contact.email ?? formatPhone(contact.phone) })}
-      footer={
-        <>
-          <ResendButton sentAt={sentAt} busy={resend.isPending} onPress={() => resend.mutate()} />
-          <SkipSignInButton />
-        </>
-      }
+      footer={<SkipSignInButton />}
     >
       <CodeInput key={round} onFilled={(code) => verify.mutate(code)} />
       {verify.isPending && <Spinner />}
@@ -59,6 +54,7 @@ export default function CodeScreen({ route }) {
       {verify.error && !isCodeAtFault(verify.error) && (
         <Button label={t('common.retry')} onPress={() => verify.mutate(verify.variables)} />
       )}
+      <ResendButton sentAt={sentAt} busy={resend.isPending} onPress={() => resend.mutate()} />
     </StepScreen>
   );
 }

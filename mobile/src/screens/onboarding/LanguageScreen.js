@@ -21,7 +21,17 @@ export default function LanguageScreen({ navigation }) {
   return (
     <StepScreen
       step={1}
-      footer={<Button label={t('common.next')} onPress={isGuest ? () => navigation.navigate('SignIn') : skipSignIn} />}
+      footer={
+        <View style={styles.footer}>
+          <ChoiceCards
+            label={t('onboarding.language')}
+            options={LANGUAGE_OPTIONS}
+            value={language}
+            onChange={(chosen) => change(patchProfile({ language: chosen }))}
+          />
+          <Button label={t('common.next')} onPress={isGuest ? () => navigation.navigate('SignIn') : skipSignIn} />
+        </View>
+      }
     >
       <View style={styles.welcome}>
         <CamelCalf width={200} />
@@ -33,16 +43,11 @@ export default function LanguageScreen({ navigation }) {
           {t('onboarding.tagline')}
         </AppText>
       </View>
-      <ChoiceCards
-        label={t('onboarding.language')}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={(chosen) => change(patchProfile({ language: chosen }))}
-      />
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: 16 },
   welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
 });

@@ -17,7 +17,7 @@ export default function WeeksScreen({ navigation }) {
   const cards = useLibrary('cards');
   const ticks = useRecords('ticks');
 
-  function rowOf(week) {
+  function getRowProps(week) {
     const done = tickId(stage.pregnancy.id, week) in ticks;
     const when = ['today.thisWeek', 'today.nextWeek'][weekOrder(week) - weekOrder(stage.weekKey)];
     const action = cards.find(({ key }) => key === week)?.action[language];
@@ -30,15 +30,18 @@ export default function WeeksScreen({ navigation }) {
     };
   }
 
+  const rows = readableWeeks(stage)
+    .reverse()
+    .map((week) => ({ id: week, props: getRowProps(week) }));
+
   return (
     <Screen title={t('today.weeks')} scroll={false}>
       <List
-        data={readableWeeks(stage).reverse()}
-        keyExtractor={String}
+        data={rows}
         empty={<NoWeekCard stage={stage} />}
         renderItem={({ item }) => (
           <Card rows>
-            <Row {...rowOf(item)} />
+            <Row {...item.props} />
           </Card>
         )}
       />
