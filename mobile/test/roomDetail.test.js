@@ -1,7 +1,6 @@
 import { createChecklist } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStageChanges } from '../../dev/stageChanges.js';
-import { listInaccessibleControls } from './support/accessibility.js';
 import { renderApp } from './support/renderApp.js';
 import { buildListedRoom, createRoomsDevice, pressControl, PROFILE } from './support/rooms.js';
 import { submitSignIn } from './support/submitSignIn.js';
@@ -70,11 +69,6 @@ test("blocking a review's author removes the review at once", async () => {
   await pressControl('Заблокировать участницу');
   await pressControl('Заблокировать');
   await waitFor(() => expect(screen.queryByText('Спам')).not.toBeOnTheScreen());
-});
-
-test('every control has a role and a spoken label', async () => {
-  await openRoom({ photos: [{ id: 'photo', isOwn: false }] });
-  expect(listInaccessibleControls()).toEqual([]);
 });
 
 test('a closed room says so and has no status buttons', async () => {

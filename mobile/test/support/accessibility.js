@@ -1,4 +1,6 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { TOUCH_SIZE } from '../../src/constants/theme.js';
 
 const REQUIRED_STATES = { checkbox: 'checked', radio: 'checked', switch: 'checked', tab: 'selected' };
 
@@ -12,11 +14,38 @@ function describeControl({ type, props }) {
   };
 }
 
+const isHost = (node) => typeof node.type === 'string';
+
+function findControls() {
+  return screen.UNSAFE_root.findAll((node) => isHost(node) && isControl(node) && !isHiddenFromAccessibility(node));
+}
+
+function hasAccessibleAncestor({ parent }) {
+  if (!parent) return false;
+  return (isHost(parent) && parent.props.accessible === true) || hasAccessibleAncestor(parent);
+}
+
+function getMinHeight({ props }) {
+  const { minHeight, height } = StyleSheet.flatten(props.style) ?? {};
+  const { top = 0, bottom = 0 } = props.hitSlop ?? {};
+  return (minHeight ?? height ?? 0) + top + bottom;
+}
+
 /** Lists `{ role, label, state }` of the controls that a screen reader can reach, in its order. */
 export function listControls() {
-  return screen.UNSAFE_root.findAll(
-    (node) => typeof node.type === 'string' && isControl(node) && !isHiddenFromAccessibility(node),
-  ).map(describeControl);
+  return findControls().map(describeControl);
+}
+
+/** Lists the controls inside an `accessible` view, which VoiceOver reads as a single element. */
+export function listNestedControls() {
+  return findControls().filter(hasAccessibleAncestor).map(describeControl);
+}
+
+/** Lists the controls whose style does not guarantee a height of TOUCH_SIZE. */
+export function listUndersizedControls() {
+  return findControls()
+    .filter((node) => getMinHeight(node) < TOUCH_SIZE)
+    .map(describeControl);
 }
 
 /** Lists the controls that lack a role, a label, or the state that their role requires. */
