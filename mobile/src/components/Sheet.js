@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, GUTTER, RADIUS } from '../constants/theme.js';
+import { GAP, GUTTER, MAX_FONT_SCALE, RADIUS } from '../constants/theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
@@ -38,7 +38,12 @@ export default function Sheet({ title, onDismiss, children }) {
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
                 <View style={styles.header}>
-                  <AppText variant="subheading" level={2} style={styles.title}>
+                  <AppText
+                    variant="subheading"
+                    level={2}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+                    style={styles.title}
+                  >
                     {title}
                   </AppText>
                   <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />

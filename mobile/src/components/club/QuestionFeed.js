@@ -43,7 +43,7 @@ export default function QuestionFeed({ clubId = null }) {
       header={
         <>
           <BanNote />
-          <SyncNote />
+          {feed.query.data && <SyncNote />}
           <SearchBar label={t('club.feed.search')} value={searchText} onChange={setSearchText} />
           <FeedFilters value={filters} onChange={setFilters} />
         </>

@@ -54,7 +54,7 @@ export default function RoomList({ nearby, filters, addAction, onClearFilters, o
       onRefresh={nearby.refresh}
       header={
         <>
-          <SyncNote />
+          {query.data && <SyncNote />}
           {locationErrorCode && (
             <DistrictBar
               locationErrorCode={locationErrorCode}

@@ -34,7 +34,7 @@ export default function MyReviewsScreen({ navigation }) {
         data={reviews}
         renderItem={renderReview}
         onRefresh={query.refetch}
-        header={<SyncNote />}
+        header={reviews.length > 0 && <SyncNote />}
         empty={
           <QueryState query={query}>
             <Placeholder icon="star" tone="amber" title={t('reviews.noOwnTitle')} text={t('reviews.noOwnText')} />

@@ -19,6 +19,7 @@ export default function MyRoomsScreen({ navigation }) {
   const queuedRooms = useOutboxEntries(({ kind }) => kind === 'room')
     .map((entry) => ({ ...entry.payload, id: entry.payload.roomId, entry }))
     .reverse();
+  const listedRooms = mergeRoomLists(queuedRooms, rooms);
 
   function renderRoom({ item: { id, name, address, districtId, status, rejectionReason, entry } }) {
     const details = rejectionReason
@@ -42,10 +43,10 @@ export default function MyRoomsScreen({ navigation }) {
     <Screen title={t('profile.rooms')} scroll={false}>
       <LiveRooms rooms={rooms.filter(({ status }) => status === 'pending')} queryKeys={[ROOM_LISTS_KEY]} />
       <List
-        data={mergeRoomLists(queuedRooms, rooms)}
+        data={listedRooms}
         renderItem={renderRoom}
         onRefresh={query.refetch}
-        header={<SyncNote />}
+        header={listedRooms.length > 0 && <SyncNote />}
         empty={
           <QueryState query={query}>
             <Placeholder

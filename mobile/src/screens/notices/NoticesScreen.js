@@ -59,7 +59,7 @@ export default function NoticesScreen({ navigation }) {
         onRefresh={query.refetch}
         header={
           <>
-            <SyncNote />
+            {query.data && <SyncNote />}
             {notifyClub && <PermissionNote />}
           </>
         }
