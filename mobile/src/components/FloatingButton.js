@@ -9,5 +9,5 @@ export default function FloatingButton({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '90%', paddingHorizontal: 16, borderRadius: 16 },
+  button: { maxWidth: '100%', paddingHorizontal: 16, borderRadius: 16 },
 });

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   header: { gap: GAP },
   separator: { height: GAP },
-  action: { position: 'absolute', right: GUTTER, bottom: GUTTER },
+  action: { position: 'absolute', right: GUTTER, bottom: GUTTER, maxWidth: '90%' },
 });
