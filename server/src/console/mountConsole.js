@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -32,7 +33,12 @@ function generateNonce(request, response, next) {
 }
 
 async function sendPage(request, response) {
-  const html = await readFile(path.join(BUILD_DIRECTORY, 'index.html'), 'utf8');
+  const pageFile = path.join(BUILD_DIRECTORY, 'index.html');
+  if (!existsSync(pageFile)) {
+    response.status(503).type('text').send('The console is not built. Run "npm run build -w console".');
+    return;
+  }
+  const html = await readFile(pageFile, 'utf8');
   response.set('Cache-Control', 'no-store').send(html.replaceAll(NONCE_PLACEHOLDER, response.locals.nonce));
 }
 
