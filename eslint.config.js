@@ -75,6 +75,7 @@ export default [
   },
   { files: ['{console,dev/app,test,bench}/**'], languageOptions: { globals: globals.browser } },
   { files: ['mobile/**'], languageOptions: { globals: { ErrorUtils: 'readonly' } } },
+  { files: ['mobile/src/navigation/routes/**'], languageOptions: { globals: { require: 'readonly' } } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['{mobile,console,dev/app}/**/*.{js,jsx}'],

@@ -1,19 +1,10 @@
-import AskScreen from '../../screens/club/AskScreen.js';
-import BlockedScreen from '../../screens/club/BlockedScreen.js';
-import ClubFeedScreen from '../../screens/club/ClubFeedScreen.js';
-import ClubRulesScreen from '../../screens/club/ClubRulesScreen.js';
-import ClubScreen from '../../screens/club/ClubScreen.js';
-import JoinDistrictScreen from '../../screens/club/JoinDistrictScreen.js';
-import MyPostsScreen from '../../screens/club/MyPostsScreen.js';
-import ThreadScreen from '../../screens/club/ThreadScreen.js';
-
 export default [
-  { name: 'Club', screen: () => ClubScreen, path: 'club', tab: 'Club' },
-  { name: 'ClubFeed', screen: () => ClubFeedScreen, tab: 'Club' },
-  { name: 'JoinDistrict', screen: () => JoinDistrictScreen },
-  { name: 'Ask', screen: () => AskScreen },
-  { name: 'Thread', screen: () => ThreadScreen, path: 'questions/:id' },
-  { name: 'ClubRules', screen: () => ClubRulesScreen, path: 'club/rules' },
-  { name: 'MyPosts', screen: () => MyPostsScreen, path: 'profile/posts' },
-  { name: 'Blocked', screen: () => BlockedScreen, path: 'profile/blocked' },
+  { name: 'Club', screen: () => require('../../screens/club/ClubScreen.js').default, path: 'club', tab: 'Club' },
+  { name: 'ClubFeed', screen: () => require('../../screens/club/ClubFeedScreen.js').default, tab: 'Club' },
+  { name: 'JoinDistrict', screen: () => require('../../screens/club/JoinDistrictScreen.js').default },
+  { name: 'Ask', screen: () => require('../../screens/club/AskScreen.js').default },
+  { name: 'Thread', screen: () => require('../../screens/club/ThreadScreen.js').default, path: 'questions/:id' },
+  { name: 'ClubRules', screen: () => require('../../screens/club/ClubRulesScreen.js').default, path: 'club/rules' },
+  { name: 'MyPosts', screen: () => require('../../screens/club/MyPostsScreen.js').default, path: 'profile/posts' },
+  { name: 'Blocked', screen: () => require('../../screens/club/BlockedScreen.js').default, path: 'profile/blocked' },
 ];

@@ -11,7 +11,7 @@ import vaccines from './vaccines.js';
 /**
  * Every screen after onboarding. `navigate(name)` reaches any of them from anywhere. A route has:
  *
- * - `screen`: gives the component, so that its code is loaded only when it first opens;
+ * - `screen`: returns the component. It uses `require`, because an imported screen's code would run before Today;
  * - `path`, if a link may open it;
  * - `tab`, if it shows inside the tabs: the tab that a link opens it in. Without one it covers the tab bar.
  */

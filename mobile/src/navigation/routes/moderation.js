@@ -1,7 +1,8 @@
-import ModerationScreen from '../../screens/moderation/ModerationScreen.js';
-import ReportedPostScreen from '../../screens/moderation/ReportedPostScreen.js';
-
 export default [
-  { name: 'Moderation', screen: () => ModerationScreen, path: 'moderation' },
-  { name: 'ReportedPost', screen: () => ReportedPostScreen },
+  {
+    name: 'Moderation',
+    screen: () => require('../../screens/moderation/ModerationScreen.js').default,
+    path: 'moderation',
+  },
+  { name: 'ReportedPost', screen: () => require('../../screens/moderation/ReportedPostScreen.js').default },
 ];

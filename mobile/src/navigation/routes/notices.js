@@ -1,3 +1,8 @@
-import NoticesScreen from '../../screens/notices/NoticesScreen.js';
-
-export default [{ name: 'Notices', screen: () => NoticesScreen, path: 'notices', tab: 'Club' }];
+export default [
+  {
+    name: 'Notices',
+    screen: () => require('../../screens/notices/NoticesScreen.js').default,
+    path: 'notices',
+    tab: 'Club',
+  },
+];

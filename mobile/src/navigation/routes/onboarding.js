@@ -1,22 +1,14 @@
-import CodeScreen from '../../screens/onboarding/CodeScreen.js';
-import FirstDistrictScreen from '../../screens/onboarding/FirstDistrictScreen.js';
-import LanguageScreen from '../../screens/onboarding/LanguageScreen.js';
-import SignInScreen from '../../screens/onboarding/SignInScreen.js';
-import StageScreen from '../../screens/onboarding/StageScreen.js';
-import TooEarlyScreen from '../../screens/onboarding/TooEarlyScreen.js';
-import LegalScreen from '../../screens/profile/LegalScreen.js';
-
 export const FIRST_RUN_ROUTES = [
-  { name: 'Language', screen: () => LanguageScreen },
-  { name: 'FirstDistrict', screen: () => FirstDistrictScreen },
+  { name: 'Language', screen: () => require('../../screens/onboarding/LanguageScreen.js').default },
+  { name: 'FirstDistrict', screen: () => require('../../screens/onboarding/FirstDistrictScreen.js').default },
 ];
 
 /** The steps that she can also come back to later. */
 export const STEP_ROUTES = [
-  { name: 'SignIn', screen: () => SignInScreen },
-  { name: 'Code', screen: () => CodeScreen },
-  { name: 'Stage', screen: () => StageScreen },
-  { name: 'TooEarly', screen: () => TooEarlyScreen },
-  { name: 'Terms', screen: () => LegalScreen },
-  { name: 'Privacy', screen: () => LegalScreen },
+  { name: 'SignIn', screen: () => require('../../screens/onboarding/SignInScreen.js').default },
+  { name: 'Code', screen: () => require('../../screens/onboarding/CodeScreen.js').default },
+  { name: 'Stage', screen: () => require('../../screens/onboarding/StageScreen.js').default },
+  { name: 'TooEarly', screen: () => require('../../screens/onboarding/TooEarlyScreen.js').default },
+  { name: 'Terms', screen: () => require('../../screens/profile/LegalScreen.js').default },
+  { name: 'Privacy', screen: () => require('../../screens/profile/LegalScreen.js').default },
 ];

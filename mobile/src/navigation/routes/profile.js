@@ -1,23 +1,20 @@
-import AboutScreen from '../../screens/profile/AboutScreen.js';
-import BirthScreen from '../../screens/profile/BirthScreen.js';
-import DeleteAccountScreen from '../../screens/profile/DeleteAccountScreen.js';
-import DisplayNameScreen from '../../screens/profile/DisplayNameScreen.js';
-import DistrictScreen from '../../screens/profile/DistrictScreen.js';
-import DueDateScreen from '../../screens/profile/DueDateScreen.js';
-import NotificationsScreen from '../../screens/profile/NotificationsScreen.js';
-import OutboxScreen from '../../screens/profile/OutboxScreen.js';
-import ProfileScreen from '../../screens/profile/ProfileScreen.js';
-import StageChangesScreen from '../../screens/profile/StageChangesScreen.js';
-
 export default [
-  { name: 'Profile', screen: () => ProfileScreen, path: 'profile' },
-  { name: 'Birth', screen: () => BirthScreen },
-  { name: 'DueDate', screen: () => DueDateScreen },
-  { name: 'StageChanges', screen: () => StageChangesScreen },
-  { name: 'District', screen: () => DistrictScreen, path: 'profile/district' },
-  { name: 'DisplayName', screen: () => DisplayNameScreen },
-  { name: 'Notifications', screen: () => NotificationsScreen, path: 'profile/notifications' },
-  { name: 'Outbox', screen: () => OutboxScreen, path: 'profile/outbox' },
-  { name: 'About', screen: () => AboutScreen, path: 'about' },
-  { name: 'DeleteAccount', screen: () => DeleteAccountScreen },
+  { name: 'Profile', screen: () => require('../../screens/profile/ProfileScreen.js').default, path: 'profile' },
+  { name: 'Birth', screen: () => require('../../screens/profile/BirthScreen.js').default },
+  { name: 'DueDate', screen: () => require('../../screens/profile/DueDateScreen.js').default },
+  { name: 'StageChanges', screen: () => require('../../screens/profile/StageChangesScreen.js').default },
+  {
+    name: 'District',
+    screen: () => require('../../screens/profile/DistrictScreen.js').default,
+    path: 'profile/district',
+  },
+  { name: 'DisplayName', screen: () => require('../../screens/profile/DisplayNameScreen.js').default },
+  {
+    name: 'Notifications',
+    screen: () => require('../../screens/profile/NotificationsScreen.js').default,
+    path: 'profile/notifications',
+  },
+  { name: 'Outbox', screen: () => require('../../screens/profile/OutboxScreen.js').default, path: 'profile/outbox' },
+  { name: 'About', screen: () => require('../../screens/profile/AboutScreen.js').default, path: 'about' },
+  { name: 'DeleteAccount', screen: () => require('../../screens/profile/DeleteAccountScreen.js').default },
 ];

@@ -1,9 +1,10 @@
-import TodayScreen from '../../screens/today/TodayScreen.js';
-import WeekScreen from '../../screens/today/WeekScreen.js';
-import WeeksScreen from '../../screens/today/WeeksScreen.js';
-
 export default [
-  { name: 'Today', screen: () => TodayScreen, path: 'today', tab: 'Today' },
-  { name: 'Weeks', screen: () => WeeksScreen, path: 'weeks', tab: 'Today' },
-  { name: 'Week', screen: () => WeekScreen, path: 'weeks/:week', tab: 'Today' },
+  { name: 'Today', screen: () => require('../../screens/today/TodayScreen.js').default, path: 'today', tab: 'Today' },
+  { name: 'Weeks', screen: () => require('../../screens/today/WeeksScreen.js').default, path: 'weeks', tab: 'Today' },
+  {
+    name: 'Week',
+    screen: () => require('../../screens/today/WeekScreen.js').default,
+    path: 'weeks/:week',
+    tab: 'Today',
+  },
 ];

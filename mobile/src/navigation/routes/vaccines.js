@@ -1,9 +1,14 @@
-import MarkDosesScreen from '../../screens/vaccines/MarkDosesScreen.js';
-import VaccinationsScreen from '../../screens/vaccines/VaccinationsScreen.js';
-import VisitScreen from '../../screens/vaccines/VisitScreen.js';
-
 export default [
-  { name: 'Vaccinations', screen: () => VaccinationsScreen, path: 'vaccinations', tab: 'Guide' },
-  { name: 'Visit', screen: () => VisitScreen, path: 'vaccinations/:visitKey' },
-  { name: 'MarkDoses', screen: () => MarkDosesScreen },
+  {
+    name: 'Vaccinations',
+    screen: () => require('../../screens/vaccines/VaccinationsScreen.js').default,
+    path: 'vaccinations',
+    tab: 'Guide',
+  },
+  {
+    name: 'Visit',
+    screen: () => require('../../screens/vaccines/VisitScreen.js').default,
+    path: 'vaccinations/:visitKey',
+  },
+  { name: 'MarkDoses', screen: () => require('../../screens/vaccines/MarkDosesScreen.js').default },
 ];
