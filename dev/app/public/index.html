@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Under `display: none` FlashList would mount every row. */
+      [style*='display: none']:has(> [aria-hidden='true']) {
+        display: flex !important;
+      }
       * {
         scrollbar-width: none;
       }
