@@ -41,15 +41,16 @@ export const renameEntry = (collection, id, text) => patchRecord(collection, id,
  * Two offline phones can assign the same `sortIndex`, so the id breaks ties identically on both.
  */
 export function listChecklists({ checklists, checklistItems }) {
-  const sortedItems = Object.values(checklistItems)
-    .filter(isActive)
-    .sort((a, b) => a.sortIndex - b.sortIndex || compareIds(a, b));
+  const itemsByChecklistId = new Map(Object.keys(checklists).map((id) => [id, []]));
+  for (const item of Object.values(checklistItems).filter(isActive)) {
+    itemsByChecklistId.get(item.checklistId)?.push(item);
+  }
 
   return Object.values(checklists)
     .filter(isActive)
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt) || compareIds(a, b))
     .map((checklist) => {
-      const items = sortedItems.filter((item) => item.checklistId === checklist.id);
+      const items = itemsByChecklistId.get(checklist.id).sort((a, b) => a.sortIndex - b.sortIndex || compareIds(a, b));
       return { ...checklist, items, doneCount: items.filter((item) => item.done).length };
     });
 }

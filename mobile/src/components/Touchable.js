@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TOUCH_SIZE } from '../constants/theme.js';
@@ -18,11 +18,16 @@ export default function Touchable({
   ...props
 }) {
   const [pressed] = useState(() => new Animated.Value(0));
-  const smallest = useReducedMotion() ? 1 : 0.97;
+  const pressedScale = useReducedMotion() ? 1 : 0.97;
 
   const springTo = (toValue) => () =>
     Animated.spring(pressed, { toValue, speed: 40, bounciness: 6, useNativeDriver: Platform.OS !== 'web' }).start();
-  const between = (...outputRange) => pressed.interpolate({ inputRange: [0, 1], outputRange });
+
+  // New interpolations on each render would rebuild the control's native animation graph.
+  const animatedStyle = useMemo(() => {
+    const interpolateTo = (...outputRange) => pressed.interpolate({ inputRange: [0, 1], outputRange });
+    return { opacity: interpolateTo(disabled ? 0.6 : 1, 0.7), transform: [{ scale: interpolateTo(1, pressedScale) }] };
+  }, [pressed, disabled, pressedScale]);
 
   return (
     <AnimatedPressable
@@ -35,11 +40,7 @@ export default function Touchable({
       disabled={Boolean(disabled || busy)}
       onPressIn={springTo(1)}
       onPressOut={springTo(0)}
-      style={[
-        styles.reach,
-        style,
-        { opacity: between(disabled ? 0.6 : 1, 0.7), transform: [{ scale: between(1, smallest) }] },
-      ]}
+      style={[styles.reach, style, animatedStyle]}
       {...props}
     />
   );

@@ -6,7 +6,11 @@ import { useChecklists } from './useChecklists.js';
 import { useGuideGroups, useGuideItems } from './useGuide.js';
 import { useLocale } from './useLocale.js';
 
-function useSearchDocuments() {
+/** Returns no documents until search is first enabled, so that opening the Guide does not wait for them. */
+function useSearchDocuments(isEnabled) {
+  const [wasEnabled, setWasEnabled] = useState(false);
+  if (isEnabled && !wasEnabled) setWasEnabled(true);
+
   const locale = useLocale();
   const groups = useGuideGroups();
   const articles = useGuideItems('articles');
@@ -17,9 +21,10 @@ function useSearchDocuments() {
   const checklists = useChecklists();
 
   return useMemo(() => {
+    if (!wasEnabled) return [];
     const sections = groups.flatMap((group) => group.sections.map((section) => ({ ...section, tone: group.tone })));
     return buildSearchDocuments({ sections, articles, recipes, names, templates, vaccines, checklists }, locale);
-  }, [groups, articles, recipes, names, templates, vaccines, checklists, locale]);
+  }, [wasEnabled, groups, articles, recipes, names, templates, vaccines, checklists, locale]);
 }
 
 /** Returns the most recently built index, or null before the first. Indexing runs only while `isEnabled`. */
@@ -45,7 +50,7 @@ function useSearchIndex(documents, isEnabled) {
 
 /** Returns the documents that match `query`, or null until the first index is built. */
 export function useGuideSearch(query, isEnabled) {
-  const documents = useSearchDocuments();
+  const documents = useSearchDocuments(isEnabled);
   const index = useSearchIndex(documents, isEnabled);
   const documentsById = useMemo(() => new Map(documents.map((document) => [document.id, document])), [documents]);
 

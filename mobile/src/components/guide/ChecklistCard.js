@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useGuideLink } from '../../hooks/useGuideLink.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import ChecklistProgress from './ChecklistProgress.js';
 
-export default function ChecklistCard({ checklist }) {
+function ChecklistCard({ checklist }) {
   const { title, subtitle, onPress } = useGuideLink({ type: 'checklist', item: checklist });
 
   return (
@@ -13,3 +14,5 @@ export default function ChecklistCard({ checklist }) {
     </Card>
   );
 }
+
+export default memo(ChecklistCard);

@@ -1,5 +1,6 @@
 import { getEntryText, setChecklistItemDone } from '@botam/domain';
 import { selectionAsync } from 'expo-haptics';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useChange } from '../../hooks/useRecords.js';
@@ -8,7 +9,7 @@ import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
 import Touchable from '../Touchable.js';
 
-export default function ChecklistItemRow({ item, onEdit }) {
+function ChecklistItemRow({ item, onEdit }) {
   const { t, language } = useLocale();
   const change = useChange();
   const text = getEntryText(item, language);
@@ -26,10 +27,17 @@ export default function ChecklistItemRow({ item, onEdit }) {
           {text}
         </AppText>
       </Touchable>
-      <IconButton icon="dots-vertical" tone="muted" label={t('checklists.editItem', { text })} onPress={onEdit} />
+      <IconButton
+        icon="dots-vertical"
+        tone="muted"
+        label={t('checklists.editItem', { text })}
+        onPress={() => onEdit(item)}
+      />
     </View>
   );
 }
+
+export default memo(ChecklistItemRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },

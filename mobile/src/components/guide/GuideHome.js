@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useCore } from '../../context/CoreContext.js';
 import { useGuideGroups } from '../../hooks/useGuide.js';
 import ScrollPane from '../ScrollPane.js';
@@ -5,7 +6,7 @@ import Suggestions from './Suggestions.js';
 import TileGroup from './TileGroup.js';
 
 /** The Guide's content while there is no search query. */
-export default function GuideHome() {
+function GuideHome() {
   const { sync } = useCore();
   const groups = useGuideGroups();
 
@@ -18,3 +19,5 @@ export default function GuideHome() {
     </ScrollPane>
   );
 }
+
+export default memo(GuideHome);

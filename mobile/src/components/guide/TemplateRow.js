@@ -1,10 +1,11 @@
 import { isTimely } from '@botam/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGuideLink } from '../../hooks/useGuideLink.js';
 import { useStage } from '../../hooks/useStage.js';
 import Row from '../Row.js';
 
-export default function TemplateRow({ template }) {
+function TemplateRow({ template }) {
   const { t } = useTranslation();
   const stage = useStage();
   const link = useGuideLink({ type: 'template', item: template });
@@ -13,3 +14,5 @@ export default function TemplateRow({ template }) {
   if (isTimely(template, stage)) return <Row {...link} tone="rose" subtitle={`${t('guide.timely')} · ${itemCount}`} />;
   return <Row {...link} subtitle={itemCount} />;
 }
+
+export default memo(TemplateRow);

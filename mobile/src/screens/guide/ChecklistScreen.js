@@ -50,7 +50,7 @@ export default function ChecklistScreen({ navigation, route }) {
       <RowList
         ref={listRef}
         data={checklist.items}
-        renderRow={(item) => <ChecklistItemRow item={item} onEdit={() => setEditedItem(item)} />}
+        renderRow={(item) => <ChecklistItemRow item={item} onEdit={setEditedItem} />}
         empty={<Placeholder icon="format-list-checks" text={t('checklists.noItems')} />}
       />
       {isEditingList && (

@@ -1,5 +1,5 @@
 import { createChecklist, listAvailableTemplates } from '@botam/domain';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -21,7 +21,8 @@ export default function ChecklistsScreen({ navigation }) {
   const { sync } = useCore();
   const { clock, newId } = useServices();
   const change = useChange();
-  const checklists = useChecklists();
+  // Deferred, so that a tick on the screen above this one is painted before these cards update.
+  const checklists = useDeferredValue(useChecklists());
   const templates = listAvailableTemplates(useGuideItems('checklist-templates'), checklists, useStage());
   const [isCreating, setIsCreating] = useState(false);
 
