@@ -80,7 +80,7 @@ describe('an ended pregnancy', () => {
   test('clears open search results', async () => {
     const device = createTestDevice({ user: PREGNANT });
     const { t } = await renderApp(device, { path: 'guide' });
-    fireEvent.changeText(screen.getByLabelText(t('guide.search')), 'манты');
+    fireEvent.changeText(await screen.findByLabelText(t('guide.search')), 'манты');
     await screen.findByText('Манты с тыквой');
 
     endPregnancy(device);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../constants/theme.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
@@ -11,13 +11,11 @@ const getItemId = ({ id }) => id;
 // By default FlashList holds on to the row in view, which would leave new first rows hidden above it.
 const FROM_THE_TOP = { disabled: true };
 
-/** Returns `data` as of the last time that the screen was focused. FlashList cannot measure rows on a hidden screen. */
-function useDataWhileFocused(data) {
-  const isFocused = useIsFocused();
-  const [focusedData, setFocusedData] = useState(data);
-  if (isFocused && data !== focusedData) setFocusedData(data);
-  return focusedData;
-}
+/** Keeps its last `children` while `isPaused`. */
+const Pausable = memo(
+  ({ children }) => children,
+  (previousProps, { isPaused }) => isPaused,
+);
 
 /**
  * A long list of cards, for a `<Screen scroll={false}>`. Rows are recycled, so they must keep no state of their own.
@@ -25,6 +23,8 @@ function useDataWhileFocused(data) {
  * `action` holds the props of a Button that floats over its corner.
  */
 export default function List({ data, header, empty, action, onRefresh, ...props }) {
+  // Rows are not rendered on a hidden screen. Deferred, so that the screen is painted before they catch up.
+  const isPaused = useDeferredValue(!useIsFocused());
   // The empty View adds a gap under `header` only when `header` renders something.
   const headerView = (
     <View style={styles.header}>
@@ -35,18 +35,20 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
 
   return (
     <View style={styles.list}>
-      <FlashList
-        data={useDataWhileFocused(data)}
-        keyExtractor={getItemId}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        refreshControl={useRefreshControl(onRefresh)}
-        ListHeaderComponent={headerView}
-        ListEmptyComponent={empty}
-        ItemSeparatorComponent={Separator}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
-        {...props}
-      />
+      <Pausable isPaused={isPaused}>
+        <FlashList
+          data={data}
+          keyExtractor={getItemId}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          refreshControl={useRefreshControl(onRefresh)}
+          ListHeaderComponent={headerView}
+          ListEmptyComponent={empty}
+          ItemSeparatorComponent={Separator}
+          contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
+          {...props}
+        />
+      </Pausable>
       {action && <FloatingButton style={styles.action} {...action} />}
     </View>
   );
