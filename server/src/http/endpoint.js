@@ -37,15 +37,16 @@ export function endpoint(route, services) {
     const writeId = route.queued && writeIdOf(context.request);
     const prepared = await route.prepare?.(context);
 
-    return runInTransaction({ ...context, prepared }, (writeContext) => {
+    return runInTransaction({ prepared, ...context }, (writeContext) => {
       if (!writeId) return callHandler(writeContext);
       const { db, user } = writeContext;
-      return applyOnce(db, user.id, writeId, (revision) => callHandler({ ...writeContext, revision }));
+      return applyOnce(db, user.id, writeId, (revision) => callHandler({ revision, ...writeContext }));
     });
   }
 
   return async (request, response) => {
-    const context = { ...services, request, now: services.clock.now() };
+    // In each context, new keys precede the spread. Otherwise V8 allocates hidden classes for every request.
+    const context = { request, now: services.clock.now(), ...services };
     context.user = await admit(route.access, request.headers.authorization, context);
     if (isWrite) await receive(request, response);
     for (const part of ['params', 'query', 'body']) {

@@ -20,7 +20,7 @@ async function attemptTransaction(context, handle) {
 
   const result = await context.db.transaction(async (db) => {
     try {
-      return await handle({ ...context, db, afterCommit, afterRollback });
+      return await handle({ afterCommit, afterRollback, ...context, db });
     } catch (error) {
       // Not reached for a failed commit: if the connection breaks there, the write may have been applied.
       await runEffects(rollbackEffects, context.log);
