@@ -42,5 +42,4 @@ create table moderation_log (
 create index on moderation_log (target_id);
 create index on moderation_log (moderator_id);
 create index on moderation_log (user_id);
-
-create index on users (id) where banned;
+create index on moderation_log (id) where action = 'ban';

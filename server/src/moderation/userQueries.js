@@ -22,9 +22,8 @@ export const listBans = (db, cursor = MAX_CURSOR) =>
     sql`
     select u.id, u.display_name as "displayName", u.ban_reason as reason, entry.created_at as "bannedAt",
            entry.id as cursor
-    from users u cross join lateral (
-      select id, created_at from moderation_log where user_id = u.id and action = 'ban' order by id desc limit 1
-    ) entry
-    where u.banned and entry.id < ${cursor}
+    from moderation_log entry join users u on u.id = entry.user_id
+    where entry.action = 'ban' and u.banned and entry.id < ${cursor}
+      and entry.id = (select max(id) from moderation_log where user_id = entry.user_id and action = 'ban')
     order by entry.id desc`,
   );
