@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { Refusal } from '@botam/domain';
 import cors from 'cors';
 import express from 'express';
@@ -7,6 +6,7 @@ import helmet from 'helmet';
 import { FEATURES } from './features.js';
 import { endpoint } from './http/endpoint.js';
 import { replyWithError } from './http/errors.js';
+import { createHttpServer } from './http/httpServer.js';
 import { createRealtime } from './realtime/createRealtime.js';
 
 /**
@@ -15,7 +15,7 @@ import { createRealtime } from './realtime/createRealtime.js';
  */
 export function createServer({ db, mail, sms, photos, clock, log, secret, allowedOrigins = [], trustedProxies = [] }) {
   const app = express();
-  const httpServer = http.createServer({ keepAliveTimeout: 65_000 }, app);
+  const httpServer = createHttpServer(app);
   const realtime = createRealtime(httpServer, { db, clock, log, features: FEATURES });
   const services = { db, mail, sms, photos, clock, log, secret, realtime, features: FEATURES };
 
