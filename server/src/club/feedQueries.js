@@ -11,7 +11,8 @@ function buildConditions(viewerId, { clubId, topic, unanswered, cursor = MAX_CUR
   const conditions = [sql`q.sequence_number < ${cursor}`, isQuestionVisible(viewerId)];
   if (clubId) conditions.push(sql`q.club_id = ${clubId}`);
   if (topic) conditions.push(sql`q.topic = ${topic}`);
-  if (unanswered) conditions.push(sql`${countVisibleAnswers(viewerId)} = 0`);
+  // With `= 0` the planner expects almost no matches, and sorts the whole feed instead of scanning it in order.
+  if (unanswered) conditions.push(sql`${countVisibleAnswers(viewerId)} < 1`);
   return conditions;
 }
 
