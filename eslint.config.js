@@ -60,6 +60,7 @@ export default [
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/no-duplicates': 'error',
+      'import/no-unresolved': ['error', { ignore: ['^[^.]', '/\\.expo/'] }],
       'import/order': [
         'error',
         {

@@ -1,5 +1,7 @@
+// Rewrites imports from react-native-paper to the modules that are used, so that the others are never loaded.
+const PAPER_OPTIONS = { plugins: ['react-native-paper/babel'] };
+
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves the Paper components that are not used out of a release bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: { production: PAPER_OPTIONS, test: PAPER_OPTIONS },
 };

@@ -15,14 +15,15 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  clearMocks: true,
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 });
 
 export default {
   projects: ['ios', 'android'].map(createProject),
+  // One worker for each platform. By default Jest would use a single one on two cores.
+  maxWorkers: 2,
   globalSetup: '<rootDir>/test/support/globalSetup.mjs',
-  // The first render in a worker also transforms the app's modules.
+  // The first render also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,
-  forceExit: true,
 };

@@ -1,11 +1,11 @@
 import { patchProfile, patchRecord } from '@botam/domain';
-import { waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { checkNoticesInBackground } from '../platform/backgroundNotices.js';
 import { addNoticeRoutes, getShownNotifications, QUESTION_ID } from './support/noticeRoutes.js';
 import { createTestDevice, inDays, startCore } from './support/testDevice.js';
+import { waitUntil } from './support/waitUntil.js';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -30,7 +30,7 @@ async function queueChange(device, change) {
   const core = await startCore(device);
   const { records, outbox } = core.session.getState().account;
   await records.change([change]);
-  await waitFor(() => expect(outbox.getState().entries[0].attempts).toBe(1));
+  await waitUntil(() => expect(outbox.getState().entries[0].attempts).toBe(1));
   core.close();
   device.setOnline(true);
 }
@@ -116,7 +116,7 @@ test('shows nothing when the user signs out during the check', async () => {
   const core = await startCore(device);
   const releaseResponse = device.server.delayNext(FETCH_ROUTE);
   const result = runTask();
-  await waitFor(() => expect(device.server.getRequests(FETCH_ROUTE)).toHaveLength(1));
+  await waitUntil(() => expect(device.server.getRequests(FETCH_ROUTE)).toHaveLength(1));
 
   await core.session.signOut();
   releaseResponse();

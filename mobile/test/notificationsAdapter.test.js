@@ -1,7 +1,7 @@
-import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { push } from '../platform/notifications.js';
 import { notificationModules } from './support/notificationModules.js';
+import { waitUntil } from './support/waitUntil.js';
 
 // Only the native modules are replaced, so the library's JavaScript runs as it does on a phone.
 jest.mock('expo-modules-core', () => {
@@ -107,7 +107,7 @@ describe('scheduling', () => {
       shouldShowList: true,
       shouldPlaySound: false,
     });
-    await waitFor(() =>
+    await waitUntil(() =>
       expect(handler.handleNotificationAsync).toHaveBeenCalledWith(NOTIFICATION.id, expectedBehavior),
     );
   });

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, instantInAlmaty, patchProfile, patchRecord } from '@botam/domain';
-import { waitFor } from '@testing-library/react-native';
 import { createI18n } from '../src/i18n/createI18n.js';
 import { createTestDevice, inDays, startCore, TODAY } from './support/testDevice.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const NEWBORN = { birthDate: TODAY };
 const VISIT_REMINDER_DATES = ['2027-03-06', '2027-04-06', '2027-05-06', '2028-01-06', '2028-07-06'];
-
-const waitUntil = (assertion) => waitFor(assertion, { interval: 2 });
 
 /** Starts a synced core whose user has answered the permission prompt. */
 async function startDevice(options) {

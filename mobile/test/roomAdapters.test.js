@@ -1,3 +1,4 @@
+import './support/renderSetup.js';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';

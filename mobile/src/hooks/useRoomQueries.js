@@ -50,7 +50,10 @@ export function useRoom(roomId) {
 /** Returns the rooms that the user added, without those whose deletion is queued. */
 export function useOwnRooms() {
   const { isGuest } = useAccount();
-  const query = useShared([...ROOM_LISTS_KEY, 'own'], fetchOwnRooms, { enabled: !isGuest });
+  const query = useShared([...ROOM_LISTS_KEY, 'own'], fetchOwnRooms, {
+    enabled: !isGuest,
+    initialData: isGuest ? { items: [] } : undefined,
+  });
   const deletions = useOutboxEntries(({ kind, state }) => kind === 'roomDeletion' && state !== 'failed');
   const rooms = (query.data?.items ?? []).filter(({ id }) => !deletions.some(({ payload }) => payload.roomId === id));
   return { query, rooms };

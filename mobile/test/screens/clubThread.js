@@ -1,7 +1,7 @@
 import { Refusal } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createAnswer, createClubDevice, pressControl, waitForRemoval } from './support/clubDevice.js';
-import { renderApp } from './support/renderApp.js';
+import { createAnswer, createClubDevice, pressControl, waitForRemoval } from '../support/clubDevice.js';
+import { renderApp } from '../support/renderApp.js';
 
 async function openThread(options) {
   const device = createClubDevice(options);

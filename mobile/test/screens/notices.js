@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addNoticeRoutes, getShownNotifications } from './support/noticeRoutes.js';
-import { renderApp } from './support/renderApp.js';
-import { createTestDevice, inDays } from './support/testDevice.js';
+import { addNoticeRoutes, getShownNotifications } from '../support/noticeRoutes.js';
+import { renderApp } from '../support/renderApp.js';
+import { createTestDevice, inDays } from '../support/testDevice.js';
 
 async function openNotices() {
   const device = createTestDevice({ user: { dueDate: inDays(50) } });

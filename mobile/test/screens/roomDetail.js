@@ -1,10 +1,10 @@
 import { createChecklist } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createStageChanges } from '../../dev/stageChanges.js';
-import { renderApp } from './support/renderApp.js';
-import { buildListedRoom, createRoomsDevice, pressControl, PROFILE } from './support/rooms.js';
-import { submitSignIn } from './support/submitSignIn.js';
-import { startCore, USER_EMAIL } from './support/testDevice.js';
+import { createStageChanges } from '../../../dev/stageChanges.js';
+import { renderApp } from '../support/renderApp.js';
+import { buildListedRoom, createRoomsDevice, pressControl, PROFILE } from '../support/rooms.js';
+import { submitSignIn } from '../support/submitSignIn.js';
+import { startCore, USER_EMAIL } from '../support/testDevice.js';
 
 async function openRoom(fields, options) {
   const room = buildListedRoom(fields);

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@botam/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DOWNTOWN_ALMATY, moveNorth } from '../../dev/rooms.js';
-import { renderApp } from './support/renderApp.js';
-import { buildListedRoom, createRoomsDevice } from './support/rooms.js';
+import { DOWNTOWN_ALMATY, moveNorth } from '../../../dev/rooms.js';
+import { renderApp } from '../support/renderApp.js';
+import { buildListedRoom, createRoomsDevice } from '../support/rooms.js';
 
 // Passing a fake handle to Node's clearImmediate hangs the event loop, so immediates stay real.
 const FAKE_TIMER_OPTIONS = { doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] };

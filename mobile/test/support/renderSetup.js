@@ -10,6 +10,7 @@ jest.mock('react-native-reanimated', () => ({
 }));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
 // The test renderer has no layout, so FlashList would measure a height of 0 and render no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -3,10 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import MiniSearch from 'minisearch';
 import { Linking } from 'react-native';
-import { renderApp } from './support/renderApp.js';
-import { createTestDevice, inDays } from './support/testDevice.js';
-
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
+import { renderApp } from '../support/renderApp.js';
+import { createTestDevice, inDays } from '../support/testDevice.js';
 
 const PREGNANT = { dueDate: inDays(50) };
 

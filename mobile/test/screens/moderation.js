@@ -1,8 +1,8 @@
 import { BAN_REASONS, LANGUAGES, MODERATION_CHANNEL, REPORT_REASONS } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createI18n } from '../src/i18n/createI18n.js';
-import { renderApp } from './support/renderApp.js';
-import { createTestDevice, startCore } from './support/testDevice.js';
+import { createI18n } from '../../src/i18n/createI18n.js';
+import { renderApp } from '../support/renderApp.js';
+import { createTestDevice, startCore } from '../support/testDevice.js';
 
 const PHOTO = {
   type: 'photo',

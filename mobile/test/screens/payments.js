@@ -1,8 +1,8 @@
 import { patchRecord, stageOf } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { renderApp } from './support/renderApp.js';
-import { createTestDevice, inDays, startCore, TODAY } from './support/testDevice.js';
+import { renderApp } from '../support/renderApp.js';
+import { createTestDevice, inDays, startCore, TODAY } from '../support/testDevice.js';
 
 const PREGNANT = { dueDate: inDays(50) };
 

@@ -1,7 +1,7 @@
 import { patchRecord } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from './support/renderApp.js';
-import { createTestDevice, inDays, startCore } from './support/testDevice.js';
+import { renderApp } from '../support/renderApp.js';
+import { createTestDevice, inDays, startCore } from '../support/testDevice.js';
 
 const TWO_MONTH_OLD = { birthDate: '2026-11-05' };
 const BIRTH_VISIT_UNMARKED = 'В роддоме, Не отмечено';

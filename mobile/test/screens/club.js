@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createClubDevice, pressControl, waitForRemoval } from './support/clubDevice.js';
-import { renderApp } from './support/renderApp.js';
+import { createClubDevice, pressControl, waitForRemoval } from '../support/clubDevice.js';
+import { renderApp } from '../support/renderApp.js';
 
 test('restores the title and the anonymous toggle of a draft after Back', async () => {
   await renderApp(createClubDevice(), { path: 'club' });

@@ -1,11 +1,11 @@
 import { createChecklist, DAY_MS, instantInAlmaty, patchRecord } from '@botam/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { listControls } from './support/accessibility.js';
-import { renderApp } from './support/renderApp.js';
-import { pressControl } from './support/rooms.js';
-import { submitSignIn } from './support/submitSignIn.js';
-import { createTestDevice, inDays, startCore, USER_EMAIL } from './support/testDevice.js';
+import { listControls } from '../support/accessibility.js';
+import { renderApp } from '../support/renderApp.js';
+import { pressControl } from '../support/rooms.js';
+import { submitSignIn } from '../support/submitSignIn.js';
+import { createTestDevice, inDays, startCore, USER_EMAIL } from '../support/testDevice.js';
 
 const PREGNANT = { dueDate: inDays(50) };
 
@@ -28,6 +28,17 @@ describe('Today', () => {
     const roles = listControls().map(({ role }) => role);
 
     expect(roles.join(' ')).toMatch(/^button checkbox checkbox( button)+( tab){4}$/);
+  });
+
+  test('gives twins born at week 34 the baby text of their corrected age', async () => {
+    const twins = { birthDate: inDays(-56), dueDate: inDays(-14), babies: ['Айлин', 'Арман'] };
+    const device = createTestDevice({ guest: twins });
+    const findCard = (key) => device.library.cards.find((card) => card.key === key);
+
+    await renderApp(device);
+
+    expect(await screen.findByText(findCard('baby-2').baby.ru.slice(0, 30), { exact: false })).toBeOnTheScreen();
+    expect(screen.getByText(findCard('baby-8').action.ru)).toBeOnTheScreen();
   });
 
   test('renders when Intl.DateTimeFormat throws', async () => {

@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import library from '../.expo/library-fixture.json';
-import { createI18n } from '../src/i18n/createI18n.js';
-import MainNavigator from '../src/navigation/MainNavigator.js';
-import { ROUTES } from '../src/navigation/routes/index.js';
-import { FIRST_RUN_ROUTES, STEP_ROUTES } from '../src/navigation/routes/onboarding.js';
-import LanguageScreen from '../src/screens/onboarding/LanguageScreen.js';
+import library from '../../.expo/library-fixture.json';
+import { createI18n } from '../../src/i18n/createI18n.js';
+import MainNavigator from '../../src/navigation/MainNavigator.js';
+import { ROUTES } from '../../src/navigation/routes/index.js';
+import { FIRST_RUN_ROUTES, STEP_ROUTES } from '../../src/navigation/routes/onboarding.js';
+import LanguageScreen from '../../src/screens/onboarding/LanguageScreen.js';
 import {
   listControls,
   listInaccessibleControls,
   listNestedControls,
   listUndersizedControls,
-} from './support/accessibility.js';
-import { renderApp } from './support/renderApp.js';
+} from '../support/accessibility.js';
+import { renderApp } from '../support/renderApp.js';
 import {
   ANSWER,
   BLOCK,
@@ -24,8 +24,8 @@ import {
   REPORTED_POST,
   REVIEW,
   ROOM,
-} from './support/routeFixtures.js';
-import { createTestDevice, inDays, USER_EMAIL } from './support/testDevice.js';
+} from '../support/routeFixtures.js';
+import { createTestDevice, inDays, USER_EMAIL } from '../support/testDevice.js';
 
 const { t } = createI18n('ru');
 const ONBOARDING_ROUTES = [...FIRST_RUN_ROUTES, ...STEP_ROUTES];

@@ -1,8 +1,8 @@
 import { Refusal } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DOWNTOWN_ALMATY, moveNorth } from '../../dev/rooms.js';
-import { renderApp } from './support/renderApp.js';
-import { buildListedRoom, createRoomsDevice, pressControl } from './support/rooms.js';
+import { DOWNTOWN_ALMATY, moveNorth } from '../../../dev/rooms.js';
+import { renderApp } from '../support/renderApp.js';
+import { buildListedRoom, createRoomsDevice, pressControl } from '../support/rooms.js';
 
 async function openForm(options) {
   const device = createRoomsDevice(options);
