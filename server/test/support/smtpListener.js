@@ -26,6 +26,10 @@ export async function startSmtpListener() {
       callback();
     },
   });
+  // The fault run kills its server in the middle of a message.
+  server.on('error', (error) => {
+    if (!['ECONNRESET', 'EPIPE'].includes(error.code)) throw error;
+  });
   const socketServer = server.listen(0, '127.0.0.1');
   await once(socketServer, 'listening');
 
