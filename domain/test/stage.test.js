@@ -24,11 +24,15 @@ import {
 const TODAY = '2027-01-07';
 const PREGNANCY_ID = '00000000-0000-4000-8000-000000000001';
 
-const inDays = (dayCount) => addDays(TODAY, dayCount);
-const pregnant = applyChanges(emptySnapshot(), [startPregnancy(PREGNANCY_ID, inDays(50), new Date(TODAY))]);
+const getRelativeDate = (dayCount) => addDays(TODAY, dayCount);
+const pregnant = applyChanges(emptySnapshot(), [startPregnancy(PREGNANCY_ID, getRelativeDate(50), new Date(TODAY))]);
 
 function addBirth(names) {
-  const birth = { birthDate: TODAY, dueDate: inDays(50), babies: names.map((name) => ({ name, sex: 'unset' })) };
+  const birth = {
+    birthDate: TODAY,
+    dueDate: getRelativeDate(50),
+    babies: names.map((name) => ({ name, sex: 'unset' })),
+  };
   return applyChanges(pregnant, saveBirth(stageOf(pregnant, TODAY), birth));
 }
 
@@ -36,25 +40,25 @@ describe('a pregnancy', () => {
   const EXPECTED_WEEKS = { 120: 30, 70: 30, 69: 31, 50: 33, 7: 39, 6: 40, 0: 40, '-1': 41, '-14': 42, '-60': 42 };
   for (const [daysToGo, expected] of Object.entries(EXPECTED_WEEKS)) {
     test(`is in week ${expected} with ${daysToGo} days to go`, () => {
-      assert.equal(pregnancyWeek(inDays(Number(daysToGo)), TODAY), expected);
+      assert.equal(pregnancyWeek(getRelativeDate(Number(daysToGo)), TODAY), expected);
     });
   }
 
   test("has the clinic's count of completed weeks", () => {
-    assert.deepEqual(pregnancyStage(inDays(50), TODAY).clinicCount, { weeks: 32, days: 6 });
+    assert.deepEqual(pregnancyStage(getRelativeDate(50), TODAY).clinicCount, { weeks: 32, days: 6 });
   });
 
   test('is early with more than 70 days to go', () => {
-    assert.equal(pregnancyStage(inDays(71), TODAY).kind, 'early');
+    assert.equal(pregnancyStage(getRelativeDate(71), TODAY).kind, 'early');
   });
 
   test('holds the counter at day 135 when overdue', () => {
-    assert.equal(pregnancyStage(inDays(-5), TODAY).journeyDay, 135);
+    assert.equal(pregnancyStage(getRelativeDate(-5), TODAY).journeyDay, 135);
   });
 
   test('is outdated from 15 days past the due date', () => {
     assert.deepEqual(
-      [-14, -15].map((dayCount) => pregnancyStage(inDays(dayCount), TODAY).outdated),
+      [-14, -15].map((dayCount) => pregnancyStage(getRelativeDate(dayCount), TODAY).outdated),
       [false, true],
     );
   });
@@ -68,12 +72,12 @@ describe('a pregnancy', () => {
 
 describe('a baby', () => {
   test('reaches day 500 at 365 days old', () => {
-    const { journeyDay, complete } = babyStage(inDays(-365), null, TODAY);
+    const { journeyDay, complete } = babyStage(getRelativeDate(-365), null, TODAY);
     assert.deepEqual({ journeyDay, complete }, { journeyDay: 500, complete: false });
   });
 
   test('completes the journey at 366 days old', () => {
-    assert.equal(babyStage(inDays(-366), null, TODAY).complete, true);
+    assert.equal(babyStage(getRelativeDate(-366), null, TODAY).complete, true);
   });
 
   test('born six weeks early has a real and a corrected age', () => {
@@ -90,11 +94,11 @@ describe('a baby', () => {
   });
 
   test('born at 37 weeks has no corrected age', () => {
-    assert.equal(babyStage(inDays(-40), inDays(-19), TODAY).corrected, null);
+    assert.equal(babyStage(getRelativeDate(-40), getRelativeDate(-19), TODAY).corrected, null);
   });
 
   test('is 0 days old when the device clock is behind the birth date', () => {
-    assert.equal(babyStage(inDays(2), null, TODAY).ageDays, 0);
+    assert.equal(babyStage(getRelativeDate(2), null, TODAY).ageDays, 0);
   });
 });
 
@@ -128,20 +132,24 @@ describe('stageOf', () => {
   });
 
   test('follows a later pregnancy', () => {
-    const later = startPregnancy('00000000-0000-4000-8000-000000000002', inDays(14), new Date(inDays(1)));
+    const later = startPregnancy(
+      '00000000-0000-4000-8000-000000000002',
+      getRelativeDate(14),
+      new Date(getRelativeDate(1)),
+    );
     assert.equal(stageOf(applyChanges(ended, [later]), TODAY).week, 38);
   });
 });
 
 describe('the date forms', () => {
   const createBirthValues = (dayCount) => ({
-    birthDate: toTypedDate(inDays(dayCount)),
+    birthDate: toTypedDate(getRelativeDate(dayCount)),
     dueDate: '',
     babies: [{ name: '', sex: 'unset' }],
   });
 
   test('reject a due date more than 14 days past', () => {
-    const { error } = pregnancyForm(TODAY).safeParse({ dueDate: toTypedDate(inDays(-15)) });
+    const { error } = pregnancyForm(TODAY).safeParse({ dueDate: toTypedDate(getRelativeDate(-15)) });
     assert.deepEqual(fieldErrors(error), { dueDate: 'due_passed' });
   });
 
@@ -156,6 +164,9 @@ describe('the date forms', () => {
   });
 
   test('accept the stored birth date at any age', () => {
-    assert.equal(birthForm(TODAY, inDays(-400)).parse(createBirthValues(-400)).birthDate, inDays(-400));
+    assert.equal(
+      birthForm(TODAY, getRelativeDate(-400)).parse(createBirthValues(-400)).birthDate,
+      getRelativeDate(-400),
+    );
   });
 });

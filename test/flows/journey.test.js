@@ -91,20 +91,20 @@ for (const language of LANGUAGES) {
 
     const getClockOffset = (age) => system.clock.offset + (age - FIRST_AGE) * DAY_MS;
     const days = [];
-    async function walkThrough(lastAge) {
+    async function advanceToAge(lastAge) {
       const firstAge = FIRST_AGE + days.length;
       const offsets = Array.from({ length: lastAge - firstAge + 1 }, (_, index) => getClockOffset(firstAge + index));
       days.push(...(await page.evaluate(readDays, offsets)));
     }
 
-    await walkThrough(-1);
+    await advanceToAge(-1);
     await page.evaluate(readDays, [getClockOffset(0)]);
     await enterBirth(phone);
     for (const visit of VISITS.slice(0, -1)) {
-      await walkThrough(visit.age);
+      await advanceToAge(visit.age);
       await markVisitGiven(phone, visit);
     }
-    await walkThrough(LAST_AGE);
+    await advanceToAge(LAST_AGE);
 
     const results = days.map(({ header, text, scheduled }, index) => {
       const age = FIRST_AGE + index;

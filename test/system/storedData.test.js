@@ -68,7 +68,7 @@ describe('account deletion', () => {
     assert.deepEqual(await readdir(withoutOwner.photoFolder), []);
   });
 
-  for (const role of ['neighbour', 'banned', 'moderator', 'editor']) {
+  for (const role of ['otherUser', 'banned', 'moderator', 'editor']) {
     test(`leaves the id of the ${role} account in no table`, async () => {
       await deleteAccount(withoutOwner, users[role]);
 

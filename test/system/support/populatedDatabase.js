@@ -27,15 +27,15 @@ async function addRoomData({ owner, editor }) {
   return { roomId, photoId: room.photos[0].id, problemId: problems.items[0].id, pendingRoomId: pendingRoom.id };
 }
 
-async function addClubData({ owner, neighbour, moderator }, photoId) {
+async function addClubData({ owner, otherUser, moderator }, photoId) {
   const questionId = await postQuestion(owner);
   const answerId = await postAnswer(owner, questionId);
-  await setThanks(owner, await postAnswer(neighbour, questionId));
-  await setBlock(owner, 'thread', await postQuestion(neighbour, { anonymous: true }));
+  await setThanks(owner, await postAnswer(otherUser, questionId));
+  await setBlock(owner, 'thread', await postQuestion(otherUser, { anonymous: true }));
 
   const hiddenQuestionId = await postQuestion(owner);
-  for (const id of [questionId, hiddenQuestionId]) await postReport(neighbour, { type: 'question', id });
-  await postReport(neighbour, { type: 'photo', id: photoId });
+  for (const id of [questionId, hiddenQuestionId]) await postReport(otherUser, { type: 'question', id });
+  await postReport(otherUser, { type: 'photo', id: photoId });
   await postDecision(moderator, { type: 'question', id: hiddenQuestionId }, 'hide');
 
   const { textHash } = await getReportedTarget(moderator, { type: 'question', id: questionId });
@@ -67,7 +67,7 @@ async function addDrafts(editor) {
 export async function populateSystem(system) {
   const users = {
     owner: await createMember(system, { displayName: 'Айгерим' }),
-    neighbour: await createMember(system),
+    otherUser: await createMember(system),
     mother: await createMember(system),
     banned: await createMember(system),
     moderator: await createMember(system, { role: 'moderator' }),
@@ -82,7 +82,7 @@ export async function populateSystem(system) {
   await addPushDelivery(users.owner);
   const drafts = await addDrafts(users.editor);
 
-  return { users, ids: { ...roomIds, ...clubIds, drafts, ownerId: users.owner.id, neighbourId: users.neighbour.id } };
+  return { users, ids: { ...roomIds, ...clubIds, drafts, ownerId: users.owner.id, otherUserId: users.otherUser.id } };
 }
 
 /** Returns the result of `populateSystem`, `startCopy()`, which starts a test system on a copy, and `discard()`. */

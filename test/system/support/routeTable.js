@@ -34,7 +34,7 @@ const listRoomRows = ({ roomId, pendingRoomId, photoId }) => [
   ['DELETE /rooms/:id', [401, 404, 404, 404, 403], { params: { id: pendingRoomId } }],
 ];
 
-const listClubRows = ({ questionId, hiddenQuestionId, answerId, neighbourId }) => [
+const listClubRows = ({ questionId, hiddenQuestionId, answerId, otherUserId }) => [
   ['GET /questions', SIGNED_IN, { query: { search: 'днём' } }],
   ['GET /questions/:id', SIGNED_IN, { params: { id: questionId } }],
   ['GET /questions/:id', [401, 404, 404, 404, 404], { params: { id: hiddenQuestionId } }],
@@ -47,12 +47,12 @@ const listClubRows = ({ questionId, hiddenQuestionId, answerId, neighbourId }) =
   ],
   ['PUT /answers/:id/thanks', NOT_BANNED, { params: { id: answerId }, body: { thanked: true } }],
   ['PUT /me/clubs/:id', SIGNED_IN, { params: { id: 'almaty-almaly' }, body: { joined: true } }],
-  ['PUT /me/blocks/:kind/:id', SIGNED_IN, { params: { kind: 'user', id: neighbourId }, body: { blocked: true } }],
+  ['PUT /me/blocks/:kind/:id', SIGNED_IN, { params: { kind: 'user', id: otherUserId }, body: { blocked: true } }],
   ['DELETE /answers/:id', SIGNED_IN, { params: { id: answerId } }],
   ['DELETE /questions/:id', SIGNED_IN, { params: { id: questionId } }],
 ];
 
-function listModerationRows({ questionId, textHash, photoId, neighbourId }) {
+function listModerationRows({ questionId, textHash, photoId, otherUserId }) {
   const target = { type: 'question', id: questionId };
   const pushToken = { token: randomUUID() };
   return [
@@ -65,8 +65,8 @@ function listModerationRows({ questionId, textHash, photoId, neighbourId }) {
       MODERATOR,
       { params: target, body: { action: 'dismiss', textHash } },
     ],
-    ['PUT /moderation/bans/:id', MODERATOR, { params: { id: neighbourId }, body: { reason: 'spam' } }],
-    ['DELETE /moderation/bans/:id', MODERATOR, { params: { id: neighbourId } }],
+    ['PUT /moderation/bans/:id', MODERATOR, { params: { id: otherUserId }, body: { reason: 'spam' } }],
+    ['DELETE /moderation/bans/:id', MODERATOR, { params: { id: otherUserId } }],
     ['GET /notices', SIGNED_IN],
     ['POST /notices/read', SIGNED_IN, { body: { ids: [1, 2, 3] } }],
     ['PUT /push-tokens/:token', SIGNED_IN, { params: pushToken, body: { platform: 'ios' } }],
