@@ -21,9 +21,11 @@ export async function startSmtpListener() {
     onRcptTo({ address }, session, callback) {
       callback(address === REJECTED_RECIPIENT ? new Error('No such mailbox') : null);
     },
-    async onData(stream, session, callback) {
-      messages.push(await simpleParser(stream));
-      callback();
+    onData(stream, session, callback) {
+      simpleParser(stream).then((message) => {
+        messages.push(message);
+        callback();
+      }, callback);
     },
   });
   // The fault run kills its server in the middle of a message.
