@@ -6,7 +6,7 @@ import helmet from 'helmet';
 import { FEATURES } from './features.js';
 import { endpoint } from './http/endpoint.js';
 import { replyWithError } from './http/errors.js';
-import { createHttpServer } from './http/httpServer.js';
+import { createHttpServer, trackConnections } from './http/httpServer.js';
 import { createRealtime } from './realtime/createRealtime.js';
 
 /**
@@ -16,6 +16,7 @@ import { createRealtime } from './realtime/createRealtime.js';
 export function createServer({ db, mail, sms, photos, clock, log, secret, allowedOrigins = [], trustedProxies = [] }) {
   const app = express();
   const httpServer = createHttpServer(app);
+  const closeIdleConnections = trackConnections(httpServer);
   const realtime = createRealtime(httpServer, { db, clock, log, features: FEATURES });
   const services = { db, mail, sms, photos, clock, log, secret, realtime, features: FEATURES };
 
@@ -44,12 +45,12 @@ export function createServer({ db, mail, sms, photos, clock, log, secret, allowe
       for (const feature of FEATURES) await feature.cleanUp?.({ ...services, now: clock.now() });
     },
 
-    /** Stops listening, and settles once the requests in flight have been answered. */
+    /** Stops listening, and resolves once the requests in flight have their responses. */
     async close() {
-      // A kept-alive connection turns idle only after its last reply.
-      const sweep = setInterval(() => httpServer.closeIdleConnections(), 50);
+      // A keep-alive connection becomes idle only after its last response.
+      const timer = setInterval(closeIdleConnections, 50);
       await realtime.close();
-      clearInterval(sweep);
+      clearInterval(timer);
     },
   };
 }

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
 import { after, before, describe, test } from 'node:test';
 import { patchProfile } from '@botam/domain';
 import { startSmtpListener } from '@botam/server/test/support/smtpListener.js';
@@ -49,6 +51,16 @@ describe('after the database is back', () => {
       assert.equal(socket.heard[0]?.[0], 'me:changed');
     });
   });
+});
+
+test('SIGTERM does not wait for a connection that has sent nothing', async () => {
+  const otherServer = await startProductionServer({ DATABASE_URL: system.databaseUrl, SMTP_URL: smtp.url });
+  const { hostname, port } = new URL(otherServer.url);
+  await once(net.connect(port, hostname), 'connect');
+  // Connections are accepted in order, so after this response the server holds the silent one too.
+  await createApiClient(otherServer.url).must.get('/health');
+
+  assert.equal(await otherServer.stop('SIGTERM'), 0);
 });
 
 test('SIGTERM lets a request in flight finish, then exits with 0', async () => {

@@ -14,3 +14,19 @@ export function createHttpServer(app) {
 
   return http.createServer({ IncomingMessage, ServerResponse, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
 }
+
+/** Returns a function that closes idle connections, including those that never sent a request, which Node leaves open. */
+export function trackConnections(httpServer) {
+  const sockets = new Set();
+  httpServer.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+
+  return function closeIdleConnections() {
+    httpServer.closeIdleConnections();
+    for (const socket of sockets) {
+      if (socket.bytesRead === 0) socket.destroy();
+    }
+  };
+}
