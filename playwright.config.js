@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium.js';
 
@@ -7,7 +8,7 @@ const args = [...launchOptions.args, '--js-flags=--no-turbofan --no-maglev'];
 export default defineConfig({
   globalSetup: './test/support/prepare.js',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   retries: 0,
   forbidOnly: true,
   timeout: 90_000,

@@ -89,7 +89,10 @@ export default function createAppConfig() {
       ],
       'expo-background-task',
       ['react-native-maps', { androidGoogleMapsApiKey: mapKeys.android, iosGoogleMapsApiKey: mapKeys.ios }],
-      ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+      [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+      ],
       './plugins/withFirebaseFromCocoaPods.cjs',
       ['./plugins/withAsyncStorageSize.cjs', { megabytes: 32 }],
       ...listFirebasePlugins(env),

@@ -97,6 +97,8 @@ test.describe('signed in', () => {
     await phone.page.clock.fastForward(11_000);
 
     await expect.poll(fetchRecord).toBeUndefined();
+    // An installed clock cannot be removed, so the page must not be reused.
+    await phone.page.context().close();
   });
 });
 

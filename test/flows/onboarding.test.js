@@ -13,7 +13,7 @@ test(
   { tag: '@acceptance-01' },
   async ({ system, openPhone }) => {
     const [card] = await system.guest.must.get('/cards?stage=preg&index=33');
-    const phone = await openPhone({ context: { locale: 'kk-KZ' } });
+    const phone = await openPhone({ deviceLanguage: 'kk' });
     const { t } = phone;
 
     await phone.radio('Русский').click();

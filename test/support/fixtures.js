@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startTestSystem } from '../../dev/testSystem.js';
+import { createPagePool } from './pagePool.js';
 import { openPhone } from './phone.js';
 import { serveWebApp } from './webBuild.js';
 
@@ -20,20 +21,22 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  pagePool: [({ browser, appUrl }, provide) => provide(createPagePool(browser, appUrl)), { scope: 'worker' }],
+
   async system({ appUrl }, provide) {
     const system = await startTestSystem({ template: process.env.TEMPLATE_DATABASE, allowedOrigins: [appUrl] });
     await provide(system);
     await system.stop();
   },
 
-  async openPhone({ browser, system, appUrl }, provide) {
+  async openPhone({ pagePool, system, appUrl }, provide) {
     const phones = [];
     await provide(async (options) => {
-      const phone = await openPhone({ browser, system, appUrl }, options);
+      const phone = await openPhone({ page: await pagePool.acquirePage(), system, appUrl }, options);
       phones.push(phone);
       return phone;
     });
-    await Promise.all(phones.map(({ page }) => page.context().close()));
+    await Promise.all(phones.map(({ page }) => pagePool.releasePage(page)));
     expect(
       phones.flatMap(({ errors }) => errors),
       'errors in the console',

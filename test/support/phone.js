@@ -32,30 +32,22 @@ async function controlSignal(context, page, apiUrl, signal) {
 }
 
 /**
- * Opens the app at `path` on a phone of its own: signed in as `person`, or past onboarding as a `guest` with those
- * details, or else freshly installed. `position` grants the location, and `pushAnswer` is what she says when asked
- * to allow notifications.
+ * Opens the app at `path` in a blank `page`: signed in as `person`, onboarded as a `guest` with those details, or else
+ * freshly installed. `position` grants the location, `pushAnswer` answers the notification prompt, and
+ * `deviceLanguage` defaults to `language`.
  */
-export async function openPhone({ browser, system, appUrl }, options = {}) {
-  const { language = 'ru', path = '', signal = true, position, pushAnswer } = options;
-  const localStorage = Object.entries(await getInitialStorage(system, { ...options, language })).map(
-    ([name, value]) => ({
-      name,
-      value,
-    }),
-  );
-  const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    locale: `${language}-KZ`,
-    // Far from Almaty, so that any slip into the device's own zone shows.
-    timezoneId: 'America/Los_Angeles',
-    reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
-    permissions: position ? ['geolocation'] : [],
-    geolocation: position && { latitude: position.lat, longitude: position.lng },
-    ...options.context,
-  });
-  const page = await context.newPage();
+export async function openPhone({ page, system, appUrl }, options = {}) {
+  const { language = 'ru', deviceLanguage = language, path = '', signal = true, position, pushAnswer } = options;
+  const context = page.context();
+  const storedValues = await getInitialStorage(system, { ...options, language });
+  await page.evaluate((values) => void Object.assign(localStorage, values), storedValues);
+  await context.addInitScript((locale) => {
+    Object.defineProperty(navigator, 'languages', { value: [locale], configurable: true });
+  }, `${deviceLanguage}-KZ`);
+  if (position) {
+    await context.grantPermissions(['geolocation']);
+    await context.setGeolocation({ latitude: position.lat, longitude: position.lng });
+  }
   const setSignal = await controlSignal(context, page, system.url, signal);
 
   const errors = [];

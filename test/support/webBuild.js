@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
@@ -8,13 +9,16 @@ const BUILD = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
 
 /** Exports the dev entry for the browser, minified as a release is. */
 export async function buildWebApp() {
-  const expo = runExpo(['export', '--platform', 'web'], { silent: true, env: { NODE_ENV: 'production' } });
+  // Metro's default on two cores is one worker.
+  const args = ['export', '--platform', 'web', '--max-workers', availableParallelism()];
+  const expo = runExpo(args, { silent: true, env: { NODE_ENV: 'production' } });
   const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout), text(expo.stderr)]);
   if (code !== 0) throw new Error(`The app did not build:\n${output.join('\n')}`);
 }
 
 export async function serveWebApp() {
   const server = express()
+    .get('/blank', (request, response) => response.send('<!doctype html>'))
     .use(express.static(BUILD))
     .use((request, response) => response.sendFile('index.html', { root: BUILD }))
     .listen(0, '127.0.0.1');

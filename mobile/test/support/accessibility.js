@@ -17,7 +17,10 @@ function describeControl({ type, props }) {
 const isHost = (node) => typeof node.type === 'string';
 
 function findControls() {
-  return screen.UNSAFE_root.findAll((node) => isHost(node) && isControl(node) && !isHiddenFromAccessibility(node));
+  const cache = new WeakMap();
+  return screen.UNSAFE_root.findAll(
+    (node) => isHost(node) && isControl(node) && !isHiddenFromAccessibility(node, { cache }),
+  );
 }
 
 function hasAccessibleAncestor({ parent }) {
