@@ -3,7 +3,7 @@ import kazakhAdminMessages from '@botam/console/src/i18n/kk/reactAdmin.js';
 import { MESSAGES } from '@botam/console/src/i18n/messages.js';
 import polyglotI18nProvider from 'ra-i18n-polyglot';
 import russianAdminModule from 'ra-language-russian';
-import { expectAccessible, waitForTransitions } from './accessibility.js';
+import { expectAccessible } from './accessibility.js';
 import { test as base, expect } from './fixtures.js';
 
 export { expect };
@@ -80,7 +80,7 @@ async function checkPage({ page }, name) {
 }
 
 async function capturePage({ page, language }, name) {
-  await waitForTransitions(page);
+  await expectAccessible(page, name);
   await page.screenshot({ path: `screenshots/${name}.${language}.png`, caret: 'initial' });
 }
 

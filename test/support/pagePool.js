@@ -19,18 +19,17 @@ export function createPagePool(browser, appUrl) {
 
   async function resetPage(page) {
     const context = page.context();
+    for (const popup of context.pages().filter((other) => other !== page)) await popup.close();
     await page.goto(blankUrl);
     for (const event of ['console', 'pageerror']) page.removeAllListeners(event);
 
     const session = await context.newCDPSession(page);
-    const popups = context.pages().filter((other) => other !== page);
     await Promise.all([
       session.send('Storage.clearDataForOrigin', { origin: appUrl, storageTypes: 'local_storage,indexeddb' }),
       context.clearPermissions(),
       context.unrouteAll(),
       page.setViewportSize(VIEWPORT),
       page.emulateMedia({ colorScheme: 'light' }),
-      ...popups.map((popup) => popup.close()),
     ]);
     await session.detach();
   }

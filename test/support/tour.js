@@ -15,8 +15,8 @@ async function checkScreen({ page }, name) {
   expect.soft(await page.locator('body').ariaSnapshot(), `texts of ${name}`).not.toMatch(UNTRANSLATED);
 }
 
-/** One picture of the screen at both widths in both themes, side by side. */
-async function photograph({ page, language }, name) {
+/** Writes one image of the screen at both widths in both themes, and runs axe in each theme. */
+async function captureScreen({ page, language }, name) {
   const views = [];
   let left = 0;
   for (const size of SIZES) {
@@ -24,6 +24,7 @@ async function photograph({ page, language }, name) {
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(200);
+      if (size === SIZES[0]) await expectAccessible(page, `${name} (${colorScheme})`);
       views.push({ input: await page.screenshot(), left, top: 0 });
       left += size.width + MARGIN;
     }
@@ -46,7 +47,7 @@ export function tour(title, visitScreens) {
       system,
       person: (details) => system.person({ language, ...details }),
       openPhone: (options) => openPhone({ language, ...options }),
-      stopAt: project.name === 'screenshots' ? photograph : checkScreen,
+      stopAt: project.name === 'screenshots' ? captureScreen : checkScreen,
     }),
   );
 }

@@ -28,6 +28,10 @@
       /* A covered screen keeps its layout, as on a phone. Under `display: none` FlashList would mount every row. */
       [style*='display: none']:has(> [aria-hidden='true']) {
         display: flex !important;
+        &,
+        [style*='visibility'] {
+          visibility: hidden !important;
+        }
       }
       * {
         scrollbar-width: none;
