@@ -6,7 +6,7 @@ import { buildWebApp } from './webBuild.js';
 
 /** Builds the app and the console, and makes the database with the library in it that each test gets a copy of. */
 export default async function prepare() {
-  if (!process.env.REUSE_BUILD) await Promise.all([buildWebApp(), buildConsole()]);
+  if (!process.env.REUSE_BUILD) await Promise.all([buildWebApp({ minify: false }), buildConsole()]);
 
   const template = await startTestSystem();
   await publishStarterContent(template);

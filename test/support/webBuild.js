@@ -7,10 +7,11 @@ import { runExpo } from '../../dev/expo.js';
 
 const BUILD = fileURLToPath(new URL('../../dev/app/dist', import.meta.url));
 
-/** Exports the dev entry for the browser, minified as a release is. */
-export async function buildWebApp() {
+/** Exports a production build of the dev entry for the browser. `minify` adds about half to an uncached build. */
+export async function buildWebApp({ minify }) {
   // Metro's default on two cores is one worker.
   const args = ['export', '--platform', 'web', '--max-workers', availableParallelism()];
+  if (!minify) args.push('--no-minify');
   const expo = runExpo(args, { silent: true, env: { NODE_ENV: 'production' } });
   const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout), text(expo.stderr)]);
   if (code !== 0) throw new Error(`The app did not build:\n${output.join('\n')}`);
