@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { buildCalculatorSchema, fieldErrors, ruleSetSchema } from '../index.js';
-import { EMPLOYEE_INPUTS, overrideRules, RULE_SETS, RULES_2026 } from './support/payments.js';
+import { EMPLOYEE_INPUTS } from './support/paymentInputs.js';
+import { overrideRules, RULE_SETS, RULES_2026 } from './support/payments.js';
 
 describe('ruleSetSchema', () => {
   const getErrors = (ruleSet) => fieldErrors(ruleSetSchema.safeParse(ruleSet).error);

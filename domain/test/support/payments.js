@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { estimatePayments, ruleSetSchema } from '../../index.js';
+import { EMPLOYEE_INPUTS } from './paymentInputs.js';
 
 const readRuleSet = (year) =>
   JSON.parse(readFileSync(new URL(`../../../content/rule-sets/${year}.json`, import.meta.url)));
@@ -7,21 +8,6 @@ const readRuleSet = (year) =>
 export const RULES_2025 = readRuleSet(2025);
 export const RULES_2026 = readRuleSet(2026);
 export const RULE_SETS = [RULES_2025, RULES_2026];
-
-/** An employee's complete inputs, with both the leave and the birth in 2026. */
-export const EMPLOYEE_INPUTS = {
-  employment: 'employee',
-  taxRegime: 'sole_trader',
-  monthlyIncome: 400_000,
-  contributionMonths: 24,
-  monthsOfLast12: null,
-  birthType: 'normal',
-  babies: 1,
-  childOrder: 1,
-  nuclearZone: false,
-  date: '2026-06-15',
-  dueDate: null,
-};
 
 /** Returns the 2026 rules under `version`, with the parameters in `overrides` replaced. Does not validate them. */
 export function overrideRules(version, overrides = {}) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { applyChanges, createChecklistFromTemplate, estimatePayments, saveCalculation } from '@botam/domain';
+import { EMPLOYEE_INPUTS } from '@botam/domain/test/support/paymentInputs.js';
 import { createAnswer } from './clubDevice.js';
 import { addNoticeRoutes } from './noticeRoutes.js';
 import { buildListedRoom, createRoomsDevice, PROFILE } from './rooms.js';
@@ -12,17 +13,8 @@ export const CHECKLIST_ID = randomUUID();
 export const CALCULATION_ID = randomUUID();
 
 export const PAYMENT_INPUTS = {
-  employment: 'employee',
-  taxRegime: 'sole_trader',
-  monthlyIncome: 400_000,
-  contributionMonths: 24,
-  monthsOfLast12: null,
-  birthType: 'normal',
-  babies: 1,
-  childOrder: 1,
-  nuclearZone: false,
+  ...EMPLOYEE_INPUTS,
   date: PROFILE.birthDate,
-  dueDate: null,
 };
 
 export const ROOM = buildListedRoom({ source: 'osm', photos: [{ id: randomUUID(), isOwn: false }] });
