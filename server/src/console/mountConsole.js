@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 
@@ -47,7 +48,12 @@ export function mountConsole(app) {
   const router = express.Router();
   router.use(generateNonce, setSecurityHeaders);
   router.get(['/', '/index.html'], sendPage);
-  router.use('/assets', express.static(path.join(BUILD_DIRECTORY, 'assets'), { immutable: true, maxAge: '1y' }));
+  // Vite puts a content hash in the name of every asset.
+  router.use(
+    '/assets',
+    compression(),
+    express.static(path.join(BUILD_DIRECTORY, 'assets'), { immutable: true, maxAge: '1y' }),
+  );
   router.use(express.static(BUILD_DIRECTORY));
   app.use('/console', router);
 }
