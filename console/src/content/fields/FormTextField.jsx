@@ -4,7 +4,7 @@ import { useRecordContext, useResourceContext, useTranslate } from 'react-admin'
 import { useController } from 'react-hook-form';
 
 /** A TextField bound to the form value `name`. `errorText` replaces the default message of any validation error. */
-export default function FormTextField({ name, hint, unit, errorText, isFlagged = false, inputRef, htmlInput, ...props }) {
+export default function FormTextField({ name, hint, unit, errorText, isFlagged = false, inputRef, inputComponent, htmlInput, ...props }) {
   const translate = useTranslate();
   const isLocked = isFieldLocked(useResourceContext(), useRecordContext().status, name);
   const { field, fieldState } = useController({ name });
@@ -19,7 +19,7 @@ export default function FormTextField({ name, hint, unit, errorText, isFlagged =
       inputRef={useForkRef(ref, inputRef)}
       error={Boolean(error) || isFlagged}
       helperText={[error, hint].filter(Boolean).join('. ')}
-      slotProps={{ htmlInput, input: { endAdornment, readOnly: isLocked, sx: isLocked ? styles.locked : undefined } }}
+      slotProps={{ htmlInput, input: { inputComponent, endAdornment, readOnly: isLocked, sx: isLocked ? styles.locked : undefined } }}
     />
   );
 }

@@ -32,12 +32,13 @@ export default function LanguageInput({ name, language, label, isMarkdown }) {
         multiline
         name={path}
         label={fullLabel}
-        minRows={isMarkdown ? 5 : 1}
-        maxRows={20}
+        inputComponent="textarea"
+        rows={isMarkdown ? 12 : 2}
+        sx={isMarkdown ? styles.markdown : styles.plain}
         hint={isNearLimit && translate('editor.characterCount', { count: text.trim().length, maxLength })}
         isFlagged={matches.length > 0}
         inputRef={inputRef}
-        htmlInput={{ lang: language }}
+        htmlInput={{ lang: language, type: undefined }}
       />
       {isMarkdown && <MarkdownToolbar label={fullLabel} inputRef={inputRef} />}
       {matches.map((match) => (
@@ -46,3 +47,9 @@ export default function LanguageInput({ name, language, label, isMarkdown }) {
     </Box>
   );
 }
+
+// Material UI's own autosizing forces seven page layouts for each field, and a checklist has up to 200 fields.
+// `rows` applies only in a browser without `field-sizing`.
+const createAutosizeStyle = (minHeight) => ({ '& textarea': { fieldSizing: 'content', minHeight, maxHeight: '20lh' } });
+
+const styles = { plain: createAutosizeStyle('1lh'), markdown: createAutosizeStyle('5lh') };
