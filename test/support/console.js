@@ -21,21 +21,10 @@ function createTranslate(language) {
   return polyglotI18nProvider(() => ({ ...ADMIN_MESSAGES[language], ...MESSAGES[language] }), language).translate;
 }
 
-/** Opens the console at the route `path` in a new browser context, signed in as `person` when one is given. */
-async function openConsole({ browser, system }, { person, path = '', language = 'ru', context: contextOptions } = {}) {
-  const session = person && JSON.stringify({ token: person.token, id: person.id, email: person.email });
-  const localStorage = session ? [{ name: SESSION_KEY, value: session }] : [];
-  const context = await browser.newContext({
-    viewport: { width: 1440, height: 900 },
-    locale: `${language}-KZ`,
-    timezoneId: 'America/Los_Angeles',
-    reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: system.url, localStorage }] },
-    ...contextOptions,
-  });
+/** Opens the route `path` in a new page of `tabOptions.context`. The page's errors go to `tabOptions.errors`. */
+async function openTab(tabOptions, path) {
+  const { context, system, language, errors } = tabOptions;
   const page = await context.newPage();
-
-  const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_ERROR.test(message.text())) errors.push(message.text());
@@ -50,11 +39,36 @@ async function openConsole({ browser, system }, { person, path = '', language = 
     errors,
     language,
     open,
+    openTab: (route = '') => openTab(tabOptions, route),
     t: createTranslate(language),
     ...Object.fromEntries(ROLES.map((role) => [role, createLocator(role)])),
     field: createLocator('textbox'),
     text: (text) => page.getByText(text).filter({ visible: true }),
   };
+}
+
+/** Opens the console at the route `path` in a new browser context, signed in as `person` when one is given. */
+async function openConsole({ browser, system }, { person, path = '', language = 'ru', context: contextOptions } = {}) {
+  const session = person && JSON.stringify({ token: person.token, id: person.id, email: person.email });
+  const localStorage = session ? [{ name: SESSION_KEY, value: session }] : [];
+  const context = await browser.newContext({
+    viewport: { width: 1440, height: 900 },
+    locale: `${language}-KZ`,
+    timezoneId: 'America/Los_Angeles',
+    reducedMotion: 'reduce',
+    storageState: { cookies: [], origins: [{ origin: system.url, localStorage }] },
+    ...contextOptions,
+  });
+  return openTab({ context, system, language, errors: [] }, path);
+}
+
+/** Signs in on the Russian sign-in page, with the code that arrives in the system's inbox. */
+export async function signIn(browser, { inbox }, email) {
+  await browser.field('Электронная почта').fill(email);
+  await browser.button('Получить код').click();
+  await expect(browser.field('Код из письма')).toBeVisible();
+  await browser.field('Код из письма').fill(inbox.messages[0].code);
+  await browser.button('Войти').click();
 }
 
 /** Adds `openConsole(options)` to the fixtures. A test fails if a console page logs an error or violates the CSP. */

@@ -14,3 +14,10 @@ export async function clickAndConfirm({ page, button }, name) {
   await button(name).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
+
+/** Opens the card of week 33 as a new editor. */
+export async function openCardEditor({ system, openConsole }) {
+  const editor = await system.person({ role: 'editor' });
+  const card = await findContentItem(editor, 'cards', 'изжога');
+  return { editor, card, browser: await openConsole({ person: editor, path: card.route }) };
+}

@@ -4,3 +4,4 @@ export const IMPORT_PATH = '/rooms/import';
 export const PROBLEMS_PATH = '/room-problems';
 
 export const getRoomPath = (id) => `/rooms/${id}`;
+export const getRoomEditPath = (id) => `/rooms/${id}/edit`;

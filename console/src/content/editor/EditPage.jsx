@@ -1,7 +1,7 @@
 import { useResourceContext } from 'react-admin';
 import { useParams } from 'react-router-dom';
 import { useApiQuery } from '../../api/useApiQuery.js';
-import { openLocalDrafts } from '../localDrafts.js';
+import { hasLocalDraft } from '../../drafts/localDrafts.js';
 import { createItem } from './createItem.js';
 import Editor from './Editor.jsx';
 import EditorFallback from './EditorFallback.jsx';
@@ -13,7 +13,7 @@ export default function EditPage() {
   const isDeleted = query.error?.code === 'not_found';
 
   // Unsaved edits to a draft that another editor has deleted can still be saved, as a new item.
-  if (isDeleted && openLocalDrafts().find(route)) return <Editor key={route} route={route} item={createItem({})} />;
+  if (isDeleted && hasLocalDraft(route)) return <Editor key={route} route={route} item={createItem({})} />;
   if (isDeleted || !query.data) return <EditorFallback query={query} />;
   return <Editor key={route} route={route} item={query.data} />;
 }

@@ -9,15 +9,16 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { openLocalDrafts } from '../localDrafts.js';
+import { createDraftBackup } from '../../drafts/localDrafts.js';
+import { useDraftBackup } from '../../drafts/useDraftBackup.js';
 
 /**
  * The state of the editor at `route`. `item` is the latest version on the server, `base` is the version that the
  * form was filled from, and `data` is the form's content. Every change is copied to a local draft.
  */
 export function useEditorForm({ kind, route, item }) {
-  const [localDrafts] = useState(openLocalDrafts);
-  const [initial] = useState(() => localDrafts.find(route) ?? { base: item, data: item.data });
+  const backup = useDraftBackup(route);
+  const initial = backup.restored ?? { base: item, data: item.data };
   const [base, setBase] = useState(initial.base);
   const [formOptions] = useState(() => ({
     defaultValues: buildFormValues(kind, initial.data),
@@ -45,8 +46,9 @@ export function useEditorForm({ kind, route, item }) {
   });
 
   useEffect(() => {
-    localDrafts.update({ route, kind, base, data });
-  }, [localDrafts, route, kind, base, data]);
+    if (hasChanges) backup.write({ kind, base, data });
+    else backup.remove();
+  }, [backup, hasChanges, kind, base, data]);
 
   return {
     form,
@@ -56,7 +58,7 @@ export function useEditorForm({ kind, route, item }) {
     hasConflict,
     mergeLatest,
     discardChanges: () => resetForm(base, base.data),
-    removeLocalDraft: () => localDrafts.remove(route),
+    removeLocalDraft: backup.remove,
 
     /** Drops empty list rows, then shows the field errors and focuses the first. Resolves to whether there are none. */
     validate() {
@@ -74,8 +76,11 @@ export function useEditorForm({ kind, route, item }) {
 
     /** Leaves the form as it is, so that text typed during the request stays as an unsaved change. */
     markSaved(saved) {
-      localDrafts.remove(route);
-      localDrafts.update({ route: `/${kind}/${saved.id}`, kind, base: saved, data: normalizeDraft(kind, form.getValues()) });
+      const currentData = normalizeDraft(kind, form.getValues());
+      // A new item continues in another form, at the route of its id.
+      const nextBackup = saved.id === item.id ? backup : createDraftBackup(`/${kind}/${saved.id}`);
+      backup.remove();
+      if (isDifferent(saved.data, currentData)) nextBackup.write({ kind, base: saved, data: currentData });
       if (saved.id === item.id) setBase(saved);
     },
   };

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useI18nProvider, useResourceContext, useTranslate } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 import Tag from '../../components/Tag.jsx';
+import { hasLocalDraft } from '../../drafts/localDrafts.js';
 import { formatNumber, formatTimestamp, getAuthorLabel, getItemTitle, getVaccineAge } from '../labels.js';
-import { openLocalDrafts } from '../localDrafts.js';
 import StatusTag from '../StatusTag.jsx';
 
 function getSubtitle(translate, language, kind, data) {
@@ -54,7 +54,7 @@ function ItemRow({ item, isSelected, onSelect }) {
         <Stack direction="row" spacing={0.5} sx={{ flexWrap: 'wrap' }}>
           <StatusTag status={item.status} />
           {kind === 'recipes' && !item.data.signOff && <Tag color="warning" label={translate('statuses.unsigned')} />}
-          {openLocalDrafts().find(route) && <Tag color="primary" label={translate('statuses.unsaved')} />}
+          {hasLocalDraft(route) && <Tag color="primary" label={translate('statuses.unsaved')} />}
         </Stack>
       </TableCell>
       <TableCell sx={{ width: 0, whiteSpace: 'nowrap' }}>

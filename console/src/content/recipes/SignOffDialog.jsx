@@ -2,9 +2,10 @@ import { signOffSchema, typedDate } from '@botam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle, Stack } from '@mui/material';
 import { useTranslate } from 'react-admin';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { api } from '../../api/client.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
+import { useBackedUpForm } from '../../drafts/useBackedUpForm.js';
 import BilingualInput from '../fields/BilingualInput.jsx';
 import FormTextField from '../fields/FormTextField.jsx';
 
@@ -13,11 +14,16 @@ const FORM_OPTIONS = {
   defaultValues: { reviewer: '', credential: { kk: '', ru: '' }, date: '' },
 };
 
-/** Records a sign-off for `version` of the recipe. The dialog is closed while `version` is null. */
+/** Records a sign-off for `version` of the recipe. */
 export default function SignOffDialog({ id, version, onClose }) {
   const translate = useTranslate();
-  const form = useForm(FORM_OPTIONS);
+  const { form, removeLocalDraft } = useBackedUpForm({ ...FORM_OPTIONS, route: `/recipes/${id}/sign-off`, kind: 'dialog' });
   const requestError = form.formState.errors.root;
+
+  function handleSigned() {
+    removeLocalDraft();
+    onClose();
+  }
 
   function handleError(error) {
     const dateCode = error.details.fields?.['signOff.date'];
@@ -26,12 +32,12 @@ export default function SignOffDialog({ id, version, onClose }) {
   }
 
   const signing = useApiMutation((signOff) => api.post(`/console/recipes/${id}/sign-off`, { version, signOff }), {
-    onSuccess: onClose,
+    onSuccess: handleSigned,
     onError: handleError,
   });
 
   return (
-    <Dialog open={version !== null} fullWidth onClose={onClose}>
+    <Dialog open fullWidth onClose={onClose}>
       <DialogTitle>{translate('signOff.title')}</DialogTitle>
       <form noValidate onSubmit={form.handleSubmit((signOff) => signing.mutate(signOff))}>
         <DialogContent sx={{ pt: 0 }}>

@@ -40,7 +40,7 @@ export default function SignOffPanel({ item, editor }) {
         <AlertTitle>{translate(signOff ? 'signOff.signedTitle' : 'signOff.missingTitle')}</AlertTitle>
         {signOff ? formatSignOff(translate, language, signOff) : translate('signOff.missingText')}
       </Alert>
-      <SignOffDialog id={item.id} version={versionToSign} onClose={() => setVersionToSign(null)} />
+      {versionToSign !== null && <SignOffDialog id={item.id} version={versionToSign} onClose={() => setVersionToSign(null)} />}
     </>
   );
 }

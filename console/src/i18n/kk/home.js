@@ -14,6 +14,7 @@ export default {
     unfinished: 'Аяқталмаған жұмыс',
     unfinishedText: 'Бұл материалдар мен түзетулер аналарға әзірге көрінбейді.',
     unsaved: 'Сақталмаған: %{title}',
+    unsavedVariant: 'Сақталмаған: %{title}, %{number}-мәтін',
     unpublished: {
       draft: '%{kind}: %{smart_count} жоба',
       changed: '%{kind}: түзетілгені — %{smart_count}',

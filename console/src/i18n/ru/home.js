@@ -15,6 +15,7 @@ export default {
     unfinished: 'В работе',
     unfinishedText: 'Этих материалов и правок мамы пока не видят.',
     unsaved: 'Не сохранено: %{title}',
+    unsavedVariant: 'Не сохранено: %{title}, вариант %{number}',
     unpublished: {
       draft:
         '%{kind}: %{smart_count} черновик |||| %{kind}: %{smart_count} черновика |||| %{kind}: %{smart_count} черновиков',

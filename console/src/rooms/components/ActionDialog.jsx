@@ -12,13 +12,8 @@ export default function ActionDialog({
 }) {
   const translate = useTranslate();
 
-  // A stray click outside the dialog must not discard typed text.
-  function handleClose(event, reason) {
-    if (reason !== 'backdropClick') onClose();
-  }
-
   return (
-    <Dialog open fullWidth onClose={handleClose}>
+    <Dialog open fullWidth onClose={onClose}>
       <DialogTitle>{title}</DialogTitle>
       <DialogContent>
         <Stack spacing={2}>{children}</Stack>

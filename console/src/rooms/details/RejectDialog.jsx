@@ -2,10 +2,11 @@ import { LANGUAGES, roomRejectionSchema } from '@botam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Chip, Stack, Typography } from '@mui/material';
 import { useTranslate } from 'react-admin';
-import { useForm } from 'react-hook-form';
+import { useBackedUpForm } from '../../drafts/useBackedUpForm.js';
 import { MESSAGES } from '../../i18n/messages.js';
 import ActionDialog from '../components/ActionDialog.jsx';
 import RoomTextField from '../components/RoomTextField.jsx';
+import { getRoomPath } from '../paths.js';
 import { useRoomAction } from './useRoomAction.js';
 
 const PRESET_REASONS = ['notFound', 'notARoom', 'notPublic'];
@@ -16,8 +17,18 @@ const getBilingualReason = (preset) =>
 
 export default function RejectDialog({ roomId, onRejected, onClose }) {
   const translate = useTranslate();
-  const form = useForm({ resolver: zodResolver(roomRejectionSchema), defaultValues: { reason: '' } });
-  const rejection = useRoomAction(roomId, 'reject', onRejected);
+  const { form, removeLocalDraft } = useBackedUpForm({
+    route: `${getRoomPath(roomId)}/reject`,
+    kind: 'dialog',
+    resolver: zodResolver(roomRejectionSchema),
+    defaultValues: { reason: '' },
+  });
+
+  function handleRejected() {
+    removeLocalDraft();
+    onRejected();
+  }
+  const rejection = useRoomAction(roomId, 'reject', handleRejected);
 
   function handlePresetClick(preset) {
     const reason = `${form.getValues('reason')}\n${getBilingualReason(preset)}`.trim();

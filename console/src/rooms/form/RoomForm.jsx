@@ -1,7 +1,8 @@
 import { districtLabel, DISTRICTS, PLACE_TYPES, ROOM_ACCESS_TYPES } from '@botam/domain';
 import { Alert, Button, Card, Stack } from '@mui/material';
 import { useLocaleState, useTranslate } from 'react-admin';
-import { Link, Navigate } from 'react-router-dom';
+import { Link, Navigate, useNavigate } from 'react-router-dom';
+import ConfirmButton from '../../components/ConfirmButton.jsx';
 import RoomTextField from '../components/RoomTextField.jsx';
 import { getRoomPath } from '../paths.js';
 import AmenitiesField from './AmenitiesField.jsx';
@@ -11,8 +12,14 @@ import { useRoomForm } from './useRoomForm.js';
 export default function RoomForm({ room }) {
   const translate = useTranslate();
   const [language] = useLocaleState();
-  const { control, correction, handleSubmit } = useRoomForm(room);
+  const navigate = useNavigate();
+  const { control, hasChanges, correction, removeLocalDraft, handleSubmit } = useRoomForm(room);
   if (correction.isSuccess) return <Navigate to={getRoomPath(room.id)} replace />;
+
+  function handleDiscard() {
+    removeLocalDraft();
+    navigate(getRoomPath(room.id));
+  }
 
   const buildOptions = (values, group) =>
     values.map((value) => ({ value, label: translate(`rooms.${group}.${value}`) }));
@@ -42,9 +49,13 @@ export default function RoomForm({ room }) {
           <Button type="submit" variant="contained" disabled={correction.isPending}>
             {translate('ra.action.save')}
           </Button>
-          <Button component={Link} to={getRoomPath(room.id)}>
-            {translate('ra.action.cancel')}
-          </Button>
+          {hasChanges ? (
+            <ConfirmButton textKey="confirmations.discard" onConfirm={handleDiscard} />
+          ) : (
+            <Button component={Link} to={getRoomPath(room.id)}>
+              {translate('ra.action.cancel')}
+            </Button>
+          )}
         </Stack>
       </Stack>
     </Card>
