@@ -10,6 +10,8 @@ const MESSAGE = { to: 'aigerim@botam.test', subject: '123456 — кіру код
 
 const listener = await startSmtpListener();
 after(listener.stop);
+// The same listener, under an address that the adapter does not treat as loopback.
+const remoteUrl = listener.url.replace('127.0.0.1', '0.0.0.0');
 
 test('authenticates and delivers a Kazakh message unchanged', async () => {
   await createSmtpMail({ url: listener.url, from: FROM }).send(MESSAGE);
@@ -30,6 +32,16 @@ test('rejects when the password is wrong', async () => {
   url.password = 'wrong';
 
   await assert.rejects(createSmtpMail({ url: url.href, from: FROM }).send(MESSAGE), { code: 'EAUTH' });
+});
+
+test('rejects when a remote server does not offer STARTTLS', async () => {
+  await assert.rejects(createSmtpMail({ url: remoteUrl, from: FROM }).send(MESSAGE), { code: 'ETLS' });
+});
+
+test('delivers without STARTTLS when the URL sets requireTLS=false', async () => {
+  const { accepted } = await createSmtpMail({ url: `${remoteUrl}?requireTLS=false`, from: FROM }).send(MESSAGE);
+
+  assert.deepEqual(accepted, [MESSAGE.to]);
 });
 
 test('rejects after timeoutMs when the server sends no greeting', { timeout: 5000 }, async (context) => {
