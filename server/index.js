@@ -1,8 +1,10 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { createPhotoFolder } from './src/adapters/photoFolder.js';
 import { createSmppSms } from './src/adapters/smppSms.js';
 import { createSmtpMail } from './src/adapters/smtpMail.js';
 import { createServer } from './src/createServer.js';
 import { openMigrated } from './src/db/openMigrated.js';
+import { exitWithError } from './src/exitWithError.js';
 import { startJobs } from './src/jobs.js';
 import { createLog } from './src/log.js';
 import { readSettings, serverSettings } from './src/settings.js';
@@ -10,6 +12,13 @@ import { readSettings, serverSettings } from './src/settings.js';
 const DRAIN_MS = 25_000;
 
 const settings = readSettings(serverSettings);
+try {
+  await mkdir(settings.PHOTO_DIR, { recursive: true });
+  await access(settings.PHOTO_DIR, constants.W_OK);
+} catch (error) {
+  exitWithError(`Cannot write to the directory in PHOTO_DIR (${error.message}).`);
+}
+
 const log = createLog(settings.LOG_LEVEL);
 const db = await openMigrated(settings.DATABASE_URL, { poolSize: settings.DATABASE_POOL_SIZE });
 
@@ -37,4 +46,8 @@ async function stop() {
 let stopping;
 for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));
 
-log.info(`listening on ${await server.listen(settings.PORT, settings.HOST)}`);
+try {
+  log.info(`listening on ${await server.listen(settings.PORT, settings.HOST)}`);
+} catch (error) {
+  exitWithError(`Cannot listen on HOST and PORT (${error.message}).`);
+}

@@ -1,16 +1,18 @@
-import { parseArgs } from 'node:util';
 import { importContent } from '../src/content/importContent.js';
 import { ContentFileError, readStarterContent } from '../src/content/starterFiles.js';
 import { openMigrated } from '../src/db/openMigrated.js';
+import { exitWithError } from '../src/exitWithError.js';
 import { databaseSettings, readSettings } from '../src/settings.js';
 
-const { publish } = parseArgs({ options: { publish: { type: 'boolean' } } }).values;
+const args = process.argv.slice(2);
+if (args.some((arg) => arg !== '--publish')) exitWithError('Usage: npm run content:import [-- --publish]');
+
+const publish = args.includes('--publish');
 const { DATABASE_URL } = readSettings(databaseSettings);
 
 const items = await readStarterContent().catch((error) => {
   if (!(error instanceof ContentFileError)) throw error;
-  console.error(`Nothing was imported. content/${error.message}`);
-  process.exit(1);
+  exitWithError(`Nothing was imported. content/${error.message}`);
 });
 
 const db = await openMigrated(DATABASE_URL);

@@ -1,4 +1,7 @@
 import * as z from 'zod';
+import { exitWithError } from './exitWithError.js';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 // An unparsable URL would otherwise fail in an adapter, with an error that prints the URL and its password.
 const buildUrlSchema = (protocolPattern, example) =>
@@ -16,7 +19,7 @@ const proxyAddress = z.union(
 const proxyList = z
   .string()
   .transform((value) => value.split(',').map((item) => item.trim()))
-  .pipe(z.array(proxyAddress));
+  .pipe(z.array(proxyAddress.refine((address) => !address.endsWith('/0'), 'must not trust every address')));
 
 export const databaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/botam'),
@@ -27,13 +30,13 @@ export const serverSettings = databaseSettings.extend({
   SMTP_URL: buildUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().includes('@', 'must be an email address'),
   SMPP_URL: buildUrlSchema(/^s?smpp:\/\/./, 'smpp://system-id:password@host:2775').optional(),
-  SMS_FROM: z.string().max(11).default('Botam'),
+  SMS_FROM: z.string().max(11, 'must be at most 11 characters long').default('Botam'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65_535).default(4000),
   PHOTO_DIR: z.string().default('data/photos'),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(3).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number('must be an integer of at least 3').int().min(3).default(10),
   TRUSTED_PROXIES: proxyList.default(['loopback']),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
 /** Reads the environment. If a setting is missing or wrong, names each such one and ends the process. */
@@ -45,6 +48,5 @@ export function readSettings(schema) {
   if (data) return data;
 
   for (const { path, message } of error.issues) console.error(`The setting ${path[0]} ${message}.`);
-  console.error('See docs/settings.md.');
-  return process.exit(1);
+  return exitWithError('See docs/settings.md.');
 }

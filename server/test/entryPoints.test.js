@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { createApiClient } from '../../dev/apiClient.js';
-import { databaseUrl } from '../../dev/databases.js';
-import { startProductionServer } from '../../dev/productionServer.js';
+import { createDatabase, databaseUrl, dropDatabase } from '../../dev/databases.js';
+import { startProductionServer, waitForServerUrl } from '../../dev/productionServer.js';
 import { startTestSystem } from '../../dev/testSystem.js';
+import { serverSettings } from '../src/settings.js';
 import { signIn } from './support/signIn.js';
 import { startSmppListener } from './support/smppListener.js';
 import { startSmtpListener } from './support/smtpListener.js';
@@ -34,6 +36,13 @@ const runCommand = (command, args, settings) =>
 const runServer = (settings) => runCommand(process.execPath, ['server/index.js'], settings);
 const runStaff = (...args) => runCommand(process.execPath, ['server/bin/staff.js', ...args]);
 
+test('the error of an out-of-range setting states its limit', () => {
+  const { error } = serverSettings.safeParse({ ...SETTINGS, DATABASE_POOL_SIZE: '2', TRUSTED_PROXIES: '0.0.0.0/0' });
+  const messages = error.issues.map(({ message }) => message);
+
+  assert.deepEqual(messages, ['must be an integer of at least 3', 'must not trust every address']);
+});
+
 describe('server/index.js with invalid settings', { concurrency: true }, () => {
   test('exits with 1 and names each missing or blank setting', async () => {
     const missing = { DATABASE_URL: undefined, APP_SECRET: ' ', SMTP_URL: '', MAIL_FROM: undefined };
@@ -55,6 +64,32 @@ describe('server/index.js with invalid settings', { concurrency: true }, () => {
 
     assert.deepEqual(stderr.match(/(?<=The setting )\w+/g), Object.keys(malformed));
     assert.doesNotMatch(stderr, /hunter2/);
+  });
+
+  test('exits with 1 and names PHOTO_DIR when it cannot be created', async () => {
+    const { exitCode, stderr } = await runServer({ PHOTO_DIR: 'package.json/photos' });
+
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /^Cannot write to the directory in PHOTO_DIR/);
+  });
+
+  test('exits with 1 and names PORT when it is in use', async () => {
+    const { exitCode, stderr } = await runServer({ PORT: new URL(system.url).port });
+
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /^Cannot listen on HOST and PORT .*EADDRINUSE/);
+  });
+
+  test('exits with 1 and prints one line when the migrations fail', async (context) => {
+    const database = `${system.database}_read_only`;
+    await createDatabase(database);
+    context.after(() => dropDatabase(database));
+    const url = new URL(databaseUrl(database));
+    url.searchParams.set('options', '-c default_transaction_read_only=on');
+    const { exitCode, stderr } = await runServer({ DATABASE_URL: url.href });
+
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /^Cannot migrate the database in DATABASE_URL .*\n$/);
   });
 
   test('exits with 1 and names DATABASE_URL when the database does not exist', async () => {
@@ -89,6 +124,24 @@ describe('server/index.js with valid settings', () => {
 
     assert.equal((await client.must.post('/auth/session', { phone, code })).me.profile.phone, phone);
   });
+});
+
+test('npm start passes SIGTERM to the server and exits with 0', async () => {
+  const options = { cwd: ROOT_DIRECTORY, env: { ...process.env, ...SETTINGS }, stdio: ['ignore', 'pipe', 'ignore'] };
+  const npm = spawn('npm', ['start', '--no-update-notifier'], options);
+  await waitForServerUrl(npm);
+  npm.kill('SIGTERM');
+  const [exitCode] = await once(npm, 'exit');
+  npm.stdout.destroy();
+
+  assert.equal(exitCode, 0);
+});
+
+test('npm run content:import exits with 1 and prints the usage for an unknown option', async () => {
+  const { exitCode, stderr } = await runCommand(process.execPath, ['server/bin/import-content.js', '--pubish']);
+
+  assert.equal(exitCode, 1);
+  assert.match(stderr, /^Usage: .*--publish/);
 });
 
 describe('npm run staff', { concurrency: true }, () => {

@@ -14,7 +14,8 @@ import { startDatabaseProxy } from './support/databaseProxy.js';
 // The production entry uses the system clock, so the sessions that it must accept do too.
 const system = await startTestSystem({ clock: { now: () => new Date() } });
 const [smtp, proxy] = await Promise.all([startSmtpListener(), startDatabaseProxy(system.databaseUrl)]);
-const server = await startProductionServer({ DATABASE_URL: proxy.url, SMTP_URL: smtp.url });
+const settings = { SMTP_URL: smtp.url, PHOTO_DIR: system.photoFolder };
+const server = await startProductionServer({ ...settings, DATABASE_URL: proxy.url });
 after(() => Promise.all([server.stop(), smtp.stop(), proxy.stop()]).then(system.stop));
 
 const user = await system.person();
@@ -54,7 +55,7 @@ describe('after the database is back', () => {
 });
 
 test('SIGTERM does not wait for a connection that has sent nothing', async () => {
-  const otherServer = await startProductionServer({ DATABASE_URL: system.databaseUrl, SMTP_URL: smtp.url });
+  const otherServer = await startProductionServer({ ...settings, DATABASE_URL: system.databaseUrl });
   const { hostname, port } = new URL(otherServer.url);
   await once(net.connect(port, hostname), 'connect');
   // Connections are accepted in order, so after this response the server holds the silent one too.
