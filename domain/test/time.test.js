@@ -6,6 +6,7 @@ import {
   addMonths,
   daysBetween,
   fromLocalDate,
+  listWeeksOfMonth,
   monthsAndDaysBetween,
   timeInAlmaty,
   todayInAlmaty,
@@ -56,6 +57,24 @@ test('an age in months and days adds back to the end date', () => {
       const { months, days } = monthsAndDaysBetween(startDate, endDate);
       assert.equal(addDays(addMonths(startDate, months), days), endDate);
       assert.ok(days >= 0 && days <= 30);
+    }),
+  );
+});
+
+test('a month that starts on a Sunday spans six weeks from Monday', () => {
+  const mondays = listWeeksOfMonth('2027-08').map(([monday]) => monday);
+  assert.deepEqual(mondays, ['2027-07-26', '2027-08-02', '2027-08-09', '2027-08-16', '2027-08-23', '2027-08-30']);
+});
+
+test('the weeks of a month hold each of its dates once, in the column of its weekday', () => {
+  fc.assert(
+    fc.property(anyDate, (date) => {
+      const columnIndexes = listWeeksOfMonth(date.slice(0, 7)).map((week) => week.indexOf(date));
+      const expectedIndex = (new Date(date).getUTCDay() + 6) % 7;
+      assert.deepEqual(
+        columnIndexes.filter((index) => index !== -1),
+        [expectedIndex],
+      );
     }),
   );
 });

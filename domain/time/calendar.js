@@ -1,4 +1,6 @@
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -27,4 +29,11 @@ export function monthsAndDaysBetween(from, to) {
   const begun = monthNumber(to) - monthNumber(from);
   const months = addMonths(from, begun) <= to ? begun : begun - 1;
   return { months, days: daysBetween(addMonths(from, months), to) };
+}
+
+/** Returns the weeks that overlap `month` ('YYYY-MM'), each as seven dates from Monday. */
+export function listWeeksOfMonth(month) {
+  const start = toLocalDate(`${month}-01`);
+  const mondays = eachWeekOfInterval({ start, end: endOfMonth(start) }, { weekStartsOn: 1 }).map(fromLocalDate);
+  return mondays.map((monday) => Array.from({ length: 7 }, (_, dayIndex) => addDays(monday, dayIndex)));
 }

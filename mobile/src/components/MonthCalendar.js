@@ -1,6 +1,5 @@
-import { addDays, addMonths } from '@botam/domain';
+import { addMonths, listWeeksOfMonth } from '@botam/domain';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, TOUCH_SIZE } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
@@ -11,57 +10,53 @@ import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 import Touchable from './Touchable.js';
 
-const A_MONDAY = '2024-01-01';
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6].map((day) => addDays(A_MONDAY, day));
-const TRANSPARENT_THEME = { calendarBackground: 'transparent' };
 const MAX_FONT_SCALE = 1.4;
-const NoHeader = () => null;
 
-function useDayStyle({ dateString }) {
+function useDayStyle(date) {
   const { colors } = useTheme();
   const today = useToday();
-  return [styles.day, dateString === today && { borderColor: colors.primary }];
+  return [styles.day, date === today && { borderColor: colors.primary }];
 }
 
-function PickerDay({ date, state, marking, onPress }) {
+function PickerDay({ date, isSelected, ...props }) {
   const { format } = useLocale();
   const { colors } = useTheme();
   const dayStyle = useDayStyle(date);
 
   return (
     <Touchable
-      label={format.fullDate(date.dateString)}
-      disabled={state === 'disabled'}
-      onPress={() => onPress(date)}
-      style={[dayStyle, marking?.selected && { backgroundColor: colors.primary }]}
+      label={format.fullDate(date)}
+      style={[dayStyle, isSelected && { backgroundColor: colors.primary }]}
+      {...props}
     >
-      <AppText tone={marking?.selected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {date.day}
+      <AppText tone={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {format.pattern(date, 'd')}
       </AppText>
     </Touchable>
   );
 }
 
-function EventDay({ date, marking: event, onPress }) {
+function EventDay({ date, event, onPress }) {
   const { format } = useLocale();
   const { colors } = useTheme();
   const dayStyle = useDayStyle(date);
+  const dayOfMonth = format.pattern(date, 'd');
 
   if (!event) {
     return (
       <View aria-hidden style={dayStyle}>
-        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE}>{date.day}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayOfMonth}</AppText>
       </View>
     );
   }
   return (
     <Touchable
-      label={`${format.fullDate(date.dateString)}, ${event.label}`}
-      onPress={() => onPress(date)}
+      label={`${format.fullDate(date)}, ${event.label}`}
+      onPress={onPress}
       style={[dayStyle, { backgroundColor: colors[`${event.tone}Tint`] }]}
     >
       <AppText variant="strong" tone={event.tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {date.day}
+        {dayOfMonth}
       </AppText>
       <Icon name={event.icon} tone={event.tone} size={14} />
     </Touchable>
@@ -70,15 +65,22 @@ function EventDay({ date, marking: event, onPress }) {
 
 /**
  * Shows `month` ('YYYY-MM'). By default any day from `min` to `max` can be picked, and `value` is highlighted. With
- * `events`, a map from date to `{ icon, tone, label }`, only those days can. The header and the days are custom,
- * because the library's own have English accessibility labels.
+ * `events`, a map from date to `{ icon, tone, label }`, only those days can. Not react-native-calendars, whose header
+ * and days have English accessibility labels, and whose grid alone would add 0.5 MB of bytecode.
  */
 export default function MonthCalendar({ month, onMonthChange, value, min, max, events, onPick }) {
   const { t, format } = useLocale();
-  const firstDate = `${month}-01`;
   const title = format.month(month);
-  const moveMonth = (offset) => onMonthChange(addMonths(firstDate, offset).slice(0, 7));
+  const weeks = listWeeksOfMonth(month);
+  const moveMonth = (offset) => onMonthChange(addMonths(`${month}-01`, offset).slice(0, 7));
   useAnnouncement(title);
+
+  function renderDay(date) {
+    const handlePress = () => onPick(date);
+    if (events) return <EventDay date={date} event={events[date]} onPress={handlePress} />;
+    const isInRange = (!min || date >= min) && (!max || date <= max);
+    return <PickerDay date={date} isSelected={date === value} disabled={!isInRange} onPress={handlePress} />;
+  }
 
   return (
     <View>
@@ -90,46 +92,39 @@ export default function MonthCalendar({ month, onMonthChange, value, min, max, e
         <IconButton icon="chevron-right" label={t('common.nextMonth')} onPress={() => moveMonth(1)} />
       </View>
       <View aria-hidden style={styles.row}>
-        {WEEKDAYS.map((day) => (
+        {weeks[0].map((date) => (
           <AppText
-            key={day}
+            key={date}
             variant="caption"
             tone="muted"
             centered
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.cell}
           >
-            {format.pattern(day, 'EEEEEE')}
+            {format.pattern(date, 'EEEEEE')}
           </AppText>
         ))}
       </View>
-      <Calendar
-        key={month}
-        initialDate={firstDate}
-        minDate={min}
-        maxDate={max}
-        firstDay={1}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={events ? EventDay : PickerDay}
-        markedDates={events ?? { [value]: { selected: true } }}
-        onDayPress={({ dateString }) => onPick(dateString)}
-        theme={TRANSPARENT_THEME}
-        style={styles.grid}
-      />
+      {weeks.map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map((date) => (
+            <View key={date} style={styles.cell}>
+              {date.startsWith(month) && renderDay(date)}
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  week: { flexDirection: 'row', paddingVertical: 1 },
   cell: { flex: 1 },
-  grid: { paddingLeft: 0, paddingRight: 0 },
   day: {
-    alignSelf: 'stretch',
     minWidth: 0,
     minHeight: TOUCH_SIZE,
-    marginVertical: -6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
