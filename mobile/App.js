@@ -1,3 +1,4 @@
+import { todayInAlmaty } from '@botam/domain';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
@@ -17,14 +18,16 @@ import NoticeWatcher from './src/components/notices/NoticeWatcher.js';
 import { CoreContext, useCore } from './src/context/CoreContext.js';
 import { useOpenCore } from './src/hooks/useOpenCore.js';
 import { useProfile } from './src/hooks/useRecords.js';
-import { createI18n } from './src/i18n/createI18n.js';
+import { useToday } from './src/hooks/useToday.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
 
 function OpenApp({ children }) {
-  const { i18n, queryClient, reportFault } = useCore();
+  const { queryClient, reportFault } = useCore();
+  const { language, theme } = useProfile();
+  const today = useToday();
 
   return (
-    <LookProvider i18n={i18n} theme={useProfile().theme}>
+    <LookProvider language={language} theme={theme} today={today}>
       <ErrorBoundary onError={reportFault}>
         <QueryClientProvider client={queryClient}>
           <FeedbackProvider>
@@ -59,7 +62,7 @@ export default function App({ services, children }) {
               <OpenApp>{children}</OpenApp>
             </CoreContext>
           ) : (
-            <LookProvider i18n={createI18n(services.language)} theme="system">
+            <LookProvider language={services.language} theme="system" today={todayInAlmaty(services.clock.now())}>
               <CrashNotice onRetry={retry} />
             </LookProvider>
           )}

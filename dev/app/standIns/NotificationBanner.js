@@ -1,14 +1,14 @@
 import Card from '@botam/mobile/src/components/Card.js';
 import IconButton from '@botam/mobile/src/components/IconButton.js';
 import Row from '@botam/mobile/src/components/Row.js';
+import { useLocale } from '@botam/mobile/src/hooks/useLocale.js';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 /** Shows the newest notification over the app, as a phone's banner would. */
 export default function NotificationBanner({ push }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const newest = useStore(push.tray, ({ showing }) => showing.at(-1));
 
   useEffect(() => {

@@ -1,9 +1,9 @@
+import { useLocale } from '@botam/mobile/src/hooks/useLocale.js';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Tells a browser's screen reader which language it is reading. */
 export default function PageLanguage() {
-  const { language } = useTranslation().i18n;
+  const { language } = useLocale();
 
   useEffect(() => {
     document.documentElement.lang = language;

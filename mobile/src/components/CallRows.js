@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../hooks/useLocale.js';
 import { useOpenLink } from '../hooks/useOpenLink.js';
 import Card from './Card.js';
 import Row from './Row.js';
 
 /** Tap-to-call emergency numbers. They are part of the app, so they are there with no signal and no library. */
 export default function CallRows({ numbers }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const openLink = useOpenLink();
 
   return (

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, useTheme } from 'react-native-paper';
 import { RADIUS } from '../constants/theme.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import ButtonRow from './ButtonRow.js';
@@ -9,7 +9,7 @@ import Overlay from './Overlay.js';
 
 /** A dialog with two answers. `onAnswer` gets true, false, or null if she closed it without one. */
 export default function ConfirmDialog({ title, text, yes, no, destructive, onAnswer }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
 
   return (

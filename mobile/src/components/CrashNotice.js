@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../constants/theme.js';
+import { useLocale } from '../hooks/useLocale.js';
 import Steppe from './art/Steppe.js';
 import Backdrop from './Backdrop.js';
 import Placeholder from './Placeholder.js';
 
 export default function CrashNotice({ onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Backdrop style={styles.page}>

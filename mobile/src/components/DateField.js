@@ -1,16 +1,16 @@
 import { parseTypedDate, toTypedDate } from '@botam/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../context/CoreContext.js';
+import { useLocale } from '../hooks/useLocale.js';
 import { useToday } from '../hooks/useToday.js';
 import IconButton from './IconButton.js';
 import TextField from './TextField.js';
 
 /** A date that she types or picks. The form holds the text, which the domain's `typedDate` reads. */
 export default function DateField({ control, name, min, max, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { DatePicker } = useServices();
   const today = useToday();
   const { value, onChange } = useController({ control, name }).field;

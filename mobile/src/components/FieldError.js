@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../hooks/useLocale.js';
 import ErrorText from './ErrorText.js';
 
 /** Translates a react-hook-form `error`, whose message is an error code. */
 export default function FieldError({ error }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return <ErrorText text={error && t([`fields.${error.message}`, 'fields.invalid'])} />;
 }

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useCore } from '../context/CoreContext.js';
 import { useOnline } from '../hooks/useAccount.js';
 import { useLibrary, useLibrarySyncing } from '../hooks/useLibrary.js';
+import { useLocale } from '../hooks/useLocale.js';
 import Steppe from './art/Steppe.js';
 import Placeholder from './Placeholder.js';
 import Spinner from './Spinner.js';
@@ -11,7 +11,7 @@ import Spinner from './Spinner.js';
  * the note on a missing signal.
  */
 export default function LibraryState({ kind, title, text, children }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const items = useLibrary(kind);
   const online = useOnline();

@@ -1,20 +1,28 @@
 import { StatusBar } from 'expo-status-bar';
-import { I18nextProvider } from 'react-i18next';
+import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { THEME } from '../constants/theme.js';
+import { LocaleContext } from '../context/LocaleContext.js';
+import { createFormat } from '../i18n/format.js';
+import { getTranslator } from '../i18n/getTranslator.js';
 
-/** Gives its children her language, and her `theme`: 'light', 'dark', or 'system' for the phone's. */
-export default function LookProvider({ i18n, theme, children }) {
-  const phoneIsDark = useColorScheme() === 'dark';
-  const dark = theme === 'system' ? phoneIsDark : theme === 'dark';
+/** Provides `useLocale` and `useTheme`. `theme` is 'light', 'dark' or 'system'. Dates are formatted relative to `today`. */
+export default function LookProvider({ language, theme, today, children }) {
+  const isSystemDark = useColorScheme() === 'dark';
+  const isDark = theme === 'system' ? isSystemDark : theme === 'dark';
+
+  const locale = useMemo(() => {
+    const t = getTranslator(language);
+    return { t, language, format: createFormat({ t, language, today }) };
+  }, [language, today]);
 
   return (
-    <I18nextProvider i18n={i18n}>
-      <PaperProvider theme={dark ? THEME.dark : THEME.light}>
-        <StatusBar style={dark ? 'light' : 'dark'} />
+    <LocaleContext value={locale}>
+      <PaperProvider theme={isDark ? THEME.dark : THEME.light}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
         {children}
       </PaperProvider>
-    </I18nextProvider>
+    </LocaleContext>
   );
 }

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useCore } from '../context/CoreContext.js';
 import { usePushPermission } from '../hooks/useAccount.js';
 import { useAttempt } from '../hooks/useAttempt.js';
+import { useLocale } from '../hooks/useLocale.js';
 import Note from './Note.js';
 
 /** Renders only while the notification permission is missing, and requests it. `text` replaces the default reason. */
 export default function PermissionNote({ text }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { reminders, services } = useCore();
   const attempt = useAttempt();
   const permission = usePushPermission();

@@ -1,8 +1,8 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, MAX_FONT_SCALE } from '../constants/theme.js';
 import { useLargeText } from '../hooks/useLargeText.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -10,7 +10,7 @@ import IconButton from './IconButton.js';
 const MAX_LARGE_TITLE_LENGTH = 16;
 
 export default function ScreenHeader({ title, subtitle, home, actions }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0].key === key);

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FONT, RADIUS, MAX_FONT_SCALE } from '../constants/theme.js';
+import { useLocale } from '../hooks/useLocale.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 
 /** Not Paper's Searchbar, whose magnifier is a 40-point button that a screen reader stops at. */
 export default function SearchBar({ label, value, onChange, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors, dark } = useTheme();
 
   return (

@@ -1,18 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, GUTTER, MAX_FONT_SCALE, RADIUS } from '../constants/theme.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
 
 /** A bottom sheet as tall as its content. It is open for as long as it is rendered. */
 export default function Sheet({ title, onDismiss, children }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 

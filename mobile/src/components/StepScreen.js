@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../hooks/useAccount.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import ProgressBar from './ProgressBar.js';
 import Screen from './Screen.js';
@@ -9,7 +9,7 @@ const STEPS = 4;
 
 /** A screen that asks one question. During onboarding it shows which `step` that is. */
 export default function StepScreen({ step, title, lead, footer, children }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const onboarded = useDevice((device) => device.onboarded);
 
   return (

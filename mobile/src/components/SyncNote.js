@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useOnline, useSessionExpired } from '../hooks/useAccount.js';
+import { useLocale } from '../hooks/useLocale.js';
 import { useOutboxEntries } from '../hooks/useOutbox.js';
 import { isUnsent } from '../services/outbox/policy.js';
 import Note from './Note.js';
 
 /** Says so when her phone and the server are out of step, and leads to what she can do about it. */
 export default function SyncNote() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const online = useOnline();
   const expired = useSessionExpired();

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MAX_FONT_SCALE } from '../constants/theme.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import CountBadge from './CountBadge.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 export default function TabButton({ icon, label, count, selected, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const tone = selected ? 'rose' : 'muted';
 

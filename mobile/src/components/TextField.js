@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FONT, RADIUS, TOUCH_SIZE, MAX_FONT_SCALE } from '../constants/theme.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import ErrorText from './ErrorText.js';
 
@@ -12,7 +12,7 @@ import ErrorText from './ErrorText.js';
  * characters, but never cuts the value. `bare` keeps the label for the screen reader only.
  */
 export default function TextField({ control, name, label, hint, limit, bare, trailing, onLeave, style, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors, dark } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { GUTTER, RADIUS, MAX_FONT_SCALE } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useLocale } from '../hooks/useLocale.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 
@@ -12,7 +12,7 @@ export const UNDO_MS = 8000;
 const getReadingTimeMs = (text) => 2000 + text.length * 60;
 
 export default function Toast({ text, onUndo, bottomOffset, onGone }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   useAnnouncement(text);
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../hooks/useLocale.js';
 import Steppe from './art/Steppe.js';
 import LibraryState from './LibraryState.js';
 import Placeholder from './Placeholder.js';
@@ -7,7 +7,7 @@ import Screen from './Screen.js';
 
 /** Replaces a page that is withdrawn, deleted or hidden. With `kind`, it waits for that kind's first sync. */
 export default function UnavailablePage({ kind }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
 
   const placeholder = (

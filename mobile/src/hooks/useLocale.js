@@ -1,12 +1,5 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createFormat } from '../i18n/format.js';
-import { useToday } from './useToday.js';
+import { use } from 'react';
+import { LocaleContext } from '../context/LocaleContext.js';
 
-/** `t`, her `language`, and `format` for dates, numbers and errors in it. */
-export function useLocale() {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
-  const today = useToday();
-  return useMemo(() => ({ t, language, format: createFormat({ t, language, today }) }), [t, language, today]);
-}
+/** Returns `t`, the user's `language`, and `format` for dates, numbers and errors in that language. */
+export const useLocale = () => use(LocaleContext);

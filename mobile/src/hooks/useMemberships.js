@@ -1,15 +1,15 @@
 import { getMonthClubs, isMonthClub, resolveMemberships } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { fetchClubs } from '../api/club.js';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useClubList } from './useClubList.js';
+import { useLocale } from './useLocale.js';
 import { useSend } from './useOutbox.js';
 import { useProfile } from './useRecords.js';
 import { useStage } from './useStage.js';
 
 /** The month clubs are resolved from the local stage, so they are correct before a stage change reaches the server. */
 export function useMemberships() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { toast } = useFeedback();
   const stage = useStage();
   const { districtId } = useProfile();

@@ -1,11 +1,11 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useFeedback } from '../context/FeedbackContext.js';
+import { useLocale } from './useLocale.js';
 
 /** Opens an https, tel or mailto link. Where the phone has no app for it, she is shown the address. */
 export function useOpenLink() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { toast } = useFeedback();
 
   return (url) =>

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useAccount } from './useAccount.js';
 import { useAttempt } from './useAttempt.js';
+import { useLocale } from './useLocale.js';
 import { useSend } from './useOutbox.js';
 
 /** Each action asks for confirmation, and resolves to whether the write was queued. */
 export function usePostActions() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { confirm, toast } = useFeedback();
   const { outbox } = useAccount();
   const attempt = useAttempt();

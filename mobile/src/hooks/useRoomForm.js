@@ -1,12 +1,12 @@
 import { findDuplicateRoom, listRoomDistricts, roomFormSchema, roundPosition } from '@botam/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../context/CoreContext.js';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useAccount } from './useAccount.js';
 import { useAttempt } from './useAttempt.js';
 import { useDraftForm } from './useDraftForm.js';
+import { useLocale } from './useLocale.js';
 import { useRoomSearch } from './useRoomQueries.js';
 
 const DRAFT_KEY = 'room';
@@ -30,7 +30,7 @@ export const useHasRoomDraft = () =>
 
 /** The Add room form and its actions. `onQueued` runs once the room and its photos are in the outbox. */
 export function useRoomForm(onQueued) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { newId, photoStore } = useServices();
   const { confirm } = useFeedback();
   const { outbox } = useAccount();

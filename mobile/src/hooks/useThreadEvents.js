@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { appendCachedAnswer, updateCachedItems } from '../store/clubCache.js';
 import { useAccount } from './useAccount.js';
+import { useLocale } from './useLocale.js';
 import { useChannel, useSocketEvent } from './useRealtime.js';
 
 function useThreadEvent(event, questionId, onEvent) {
@@ -12,7 +12,7 @@ function useThreadEvent(event, questionId, onEvent) {
 
 /** Keeps the thread's `query` current from the socket. Does not join the channel while the query is disabled. */
 export function useThreadEvents(questionId, query) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { cache } = useAccount();
   const { isEnabled, isFetching, refetch } = query;
 

@@ -1,6 +1,5 @@
 import { buildVaccineTimelines, invertDoseMarkChanges } from '@botam/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { createVaccineFormat } from '../i18n/vaccineFormat.js';
 import { useLibrary } from './useLibrary.js';
@@ -35,7 +34,7 @@ export function useVaccineFormat() {
 
 /** Returns `saveMarks(changes)`, which resolves to whether they were saved and shows a toast with Undo. */
 export function useSaveMarks() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { toast } = useFeedback();
   const vaccineRecords = useRecords('vaccineRecords');
   const change = useChange();

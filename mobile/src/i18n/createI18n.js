@@ -6,6 +6,9 @@ import { createInstance } from 'i18next';
 import kk from './kk/index.js';
 import ru from './ru/index.js';
 
+const TEXT_FILES = { kk, ru };
+
+/** Returns an i18next instance that holds only the texts of `language`. */
 export function createI18n(language) {
   const i18n = createInstance();
   i18n.init({
@@ -17,8 +20,6 @@ export function createI18n(language) {
   });
 
   // Merged deeply, so that each feature's file can add its own `errors`, `fields`, `writes` and `reminders`.
-  for (const [code, files] of Object.entries({ kk, ru })) {
-    for (const texts of files) i18n.addResourceBundle(code, 'translation', texts, true);
-  }
+  for (const texts of TEXT_FILES[language]) i18n.addResourceBundle(language, 'translation', texts, true);
   return i18n;
 }

@@ -1,14 +1,14 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import TabButton from '../components/TabButton.js';
+import { useLocale } from '../hooks/useLocale.js';
 import { useUnreadNotices } from '../hooks/useUnreadNotices.js';
 import { TABS } from './tabs.js';
 
 export default function TabBar({ state, navigation, insets }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const unread = useUnreadNotices();

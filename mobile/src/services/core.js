@@ -1,7 +1,6 @@
 import { Refusal } from '@botam/domain';
 import { createStore } from 'zustand/vanilla';
 import { createHttp } from '../api/client.js';
-import { createI18n } from '../i18n/createI18n.js';
 import { openDevice } from '../store/device.js';
 import { openLibrary } from '../store/library.js';
 import { createQueryClient } from '../store/sharedCache.js';
@@ -30,9 +29,8 @@ export async function openCore(services) {
   const session = await openSession({ services, storage, device, http, queryClient, onReach, reportFault });
   const library = await openLibrary({ storage, http });
   const account = () => session.getState().account;
-  const i18n = createI18n(account().records.getState().profile.language);
   const today = createToday(services.clock);
-  const reminders = createReminders({ services, session, device, library, i18n });
+  const reminders = createReminders({ services, session, device, library });
 
   /** Sends what waits and fetches what is new. Gives whether all of it worked. */
   async function sync() {
@@ -50,16 +48,10 @@ export async function openCore(services) {
     catchUp();
   }
 
-  function followRecords() {
-    const { language } = account().records.getState().profile;
-    if (language !== i18n.language) i18n.changeLanguage(language);
-    replan();
-  }
-
-  account().records.subscribe(followRecords);
+  account().records.subscribe(replan);
   session.subscribe(() => {
-    account().records.subscribe(followRecords);
-    followRecords();
+    account().records.subscribe(replan);
+    replan();
     reconnect();
   });
   for (const store of [device, library.shelves, today]) store.subscribe(replan);
@@ -97,5 +89,5 @@ export async function openCore(services) {
   }
 
   const stores = { connection, device, session, library, today, reminders };
-  return { ...stores, services, http, i18n, queryClient, reportFault, sync, wake, sleep, close };
+  return { ...stores, services, http, queryClient, reportFault, sync, wake, sleep, close };
 }

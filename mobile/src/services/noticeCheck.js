@@ -1,6 +1,5 @@
 import { applyChanges } from '@botam/domain';
 import { createHttp } from '../api/client.js';
-import { createI18n } from '../i18n/createI18n.js';
 import { openDevice } from '../store/device.js';
 import { readSnapshot } from '../store/records.js';
 import { createStorage } from '../store/storage.js';
@@ -31,7 +30,6 @@ export async function runNoticeCheck(services, platform) {
   await deliverNotices({
     http: createHttp(services, { getToken: () => session.token, onReach: () => {} }),
     services,
-    i18n: createI18n(services.language),
     installId,
     platform,
     async getRecords() {

@@ -1,5 +1,6 @@
 import { getNoticeLink, groupNotices, stageOf, todayInAlmaty } from '@botam/domain';
 import { fetchUndeliveredNotices, postDeliveries, putPushToken } from '../api/notices.js';
+import { getTranslator } from '../i18n/getTranslator.js';
 import { filterVisibleNotices } from './noticeVisibility.js';
 
 /** The server answers 404 until `installId` is bound to the current session, which happens once per sign-in. */
@@ -27,7 +28,7 @@ const buildNotification = (notice, t) => ({
  *
  * `getRecords` is called after the fetch. It returns null if the account has signed out in the meantime.
  */
-export async function deliverNotices({ http, services: { push, clock }, i18n, installId, platform, getRecords }) {
+export async function deliverNotices({ http, services: { push, clock }, installId, platform, getRecords }) {
   const notices = await fetchWithRegistration(http, installId, platform);
   if (notices.length === 0) return;
   const permission = await push.permission();
@@ -37,7 +38,7 @@ export async function deliverNotices({ http, services: { push, clock }, i18n, in
   const { profile } = records;
   const visibleNotices = filterVisibleNotices(notices, stageOf(records, todayInAlmaty(clock.now())).kind);
   if (profile.notifyClub && permission === 'granted') {
-    const t = i18n.getFixedT(profile.language);
+    const t = getTranslator(profile.language);
     for (const group of groupNotices(visibleNotices).reverse()) await push.scheduleLocal(buildNotification(group, t));
   }
   const ids = notices.map(({ id }) => id);

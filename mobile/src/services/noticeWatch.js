@@ -6,12 +6,11 @@ import { oneAtATime } from './turns.js';
  * Delivers and refetches the notices of `account` while the app runs: at once, on each socket connection, and on each
  * 'notices:changed' event. Returns a function that stops watching.
  */
-export function watchNotices({ services, device, i18n, queryClient, reportFault }, account, platform) {
+export function watchNotices({ services, device, queryClient, reportFault }, account, platform) {
   const deliverSerially = oneAtATime(() =>
     deliverNotices({
       http: account.http,
       services,
-      i18n,
       installId: device.getState().installId,
       platform,
       getRecords: () => (account.getToken() ? account.records.getState() : null),

@@ -1,5 +1,6 @@
 import { instantInAlmaty, planReminders, stageOf, todayInAlmaty } from '@botam/domain';
 import { createStore } from 'zustand/vanilla';
+import { getTranslator } from '../i18n/getTranslator.js';
 import { oneAtATime } from './turns.js';
 
 /** Waits for all of `promises`, then rethrows the first rejection. */
@@ -9,7 +10,7 @@ async function settleAll(promises) {
 }
 
 /** Keeps the OS schedule equal to the plan. Returns a store of `{ permission }`, which is null until first read. */
-export function createReminders({ services: { push, clock }, session, device, library, i18n }) {
+export function createReminders({ services: { push, clock }, session, device, library }) {
   const store = createStore(() => ({ permission: null }));
   // Android lists scheduled notifications from a file, even after a force stop has cleared their alarms. This map
   // starts empty, so every process schedules each notification once.
@@ -22,7 +23,7 @@ export function createReminders({ services: { push, clock }, session, device, li
   // Plans from midnight: Android can deliver an inexact alarm late, and it must not be cancelled in the meantime.
   function planNotifications() {
     const records = getRecords();
-    const t = i18n.getFixedT(records.profile.language);
+    const t = getTranslator(records.profile.language);
     const reminders = planReminders({
       records,
       library: library.shelves.getState(),

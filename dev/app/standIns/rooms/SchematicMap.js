@@ -1,6 +1,6 @@
 import IconButton from '@botam/mobile/src/components/IconButton.js';
+import { useLocale } from '@botam/mobile/src/hooks/useLocale.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MapBackdrop from './MapBackdrop.js';
 import MapPin from './MapPin.js';
@@ -15,7 +15,7 @@ const SURFACE_STYLE = { position: 'absolute', inset: 0, cursor: 'grab', touchAct
 
 /** The browser's `RoomMap`: true relative positions on a drawn backdrop, without tiles. */
 export default function SchematicMap({ camera, pins, userPosition, onPinPress, onPress, onCentreChange, onLoad }) {
-  const zoomLabels = ZOOM_LABELS[useTranslation().i18n.language];
+  const zoomLabels = ZOOM_LABELS[useLocale().language];
   const [size, setSize] = useState(null);
   const [viewport, setViewport] = useState(camera);
   const dragRef = useRef(null);

@@ -1,14 +1,14 @@
 import { CODE_LENGTH } from '@botam/domain';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, TYPE } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 
 /** OtpInput renders six unlabelled buttons and a transparent input, so screen readers get one wrapper instead. */
 export default function CodeInput({ onFilled }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const inputRef = useRef(null);
   const [code, setCode] = useState('');

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
 
 const PAGES = { Terms: 'profile.terms', Privacy: 'profile.privacy' };
 
 export default function Consent() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
 
   return (

@@ -1,10 +1,10 @@
 import { RESEND_SECONDS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useToday.js';
 import Button from '../Button.js';
 
 export default function ResendButton({ sentAt, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const seconds = RESEND_SECONDS - Math.max(0, Math.floor((useNow(1000) - sentAt) / 1000));
 
   return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useLeaveSignIn } from '../../hooks/useLeaveSignIn.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Button from '../Button.js';
 
 export default function SkipSignInButton() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isGuest } = useAccount();
   const leave = useLeaveSignIn();
 

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import Tag from '../Tag.js';
@@ -9,7 +9,7 @@ import { getAuthorName } from './labels.js';
 
 /** Thank and Reply. Without `onThank` only the count is shown, and without `onReply` there is no Reply button. */
 export default function AnswerActions({ answer, onThank, onReply }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { thanked = false, thankCount } = answer;
   const name = getAuthorName(answer, t);
   const thanksText = thankCount > 0 ? t('club.thread.thanksCount', { number: thankCount }) : t('club.thread.thanks');

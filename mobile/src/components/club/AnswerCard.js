@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import WriteState from '../WriteState.js';
@@ -9,7 +9,7 @@ import PostHeader from './PostHeader.js';
 import Quote from './Quote.js';
 
 export default function AnswerCard({ answer, parentAnswer, now, onThank, onReply, onOpenMenu }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Card style={styles.card}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import CamelCalf from '../art/CamelCalf.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -15,7 +15,7 @@ const BENEFITS = [
 
 /** The screen that a guest sees in place of Club content. `home` is passed to Screen. */
 export default function ClubInvitation({ home }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
 
   return (

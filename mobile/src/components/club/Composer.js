@@ -1,11 +1,11 @@
 import { answerFormSchema, POST_BODY_MAX } from '@botam/domain';
 import { useImperativeHandle } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, MAX_FONT_SCALE } from '../../constants/theme.js';
 import { useCreatePost } from '../../hooks/useCreatePost.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSingleSubmit } from '../../hooks/useSingleSubmit.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
@@ -17,7 +17,7 @@ const EMPTY_ANSWER = { body: '', replyToId: null };
 
 /** The answer form. `ref.current.startReply(answerId)` quotes that answer and focuses the field. */
 export default function Composer({ ref, question, answersById, onQueued }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { form, dropDraft } = useDraftForm(`answer:${question.id}`, answerFormSchema, EMPTY_ANSWER);
   const { body, replyToId } = useWatch({ control: form.control });
   const anonymous = question.isOwn && question.anonymous;

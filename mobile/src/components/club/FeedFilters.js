@@ -1,12 +1,12 @@
 import { QUESTION_TOPICS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import ChipGroup from '../ChipGroup.js';
 
 const UNANSWERED = 'unanswered';
 
 /** `value` is `{ topic, unanswered }`. Selecting a topic replaces the previous one. */
 export default function FeedFilters({ value: { topic, unanswered }, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   const options = [
     { value: UNANSWERED, label: t('club.feed.unanswered'), icon: 'message-question-outline' },

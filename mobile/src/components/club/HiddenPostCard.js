@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -6,7 +6,7 @@ import Tag from '../Tag.js';
 
 /** An own post that is not reachable in its thread. `reason` is 'hidden' or 'threadUnavailable'. */
 export default function HiddenPostCard({ text, reason, onDelete }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Card>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { usePostActions } from '../../hooks/usePostActions.js';
 import { useOwnQuestions } from '../../hooks/useQuestions.js';
 import Placeholder from '../Placeholder.js';
@@ -7,7 +7,7 @@ import PostList from './PostList.js';
 import QuestionCard from './QuestionCard.js';
 
 export default function OwnQuestions() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { deleteQuestion } = usePostActions();
   const list = useOwnQuestions();
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useToday.js';
 import Button from '../Button.js';
 import List from '../List.js';
@@ -12,7 +12,7 @@ import Spinner from '../Spinner.js';
  * state is shown below the rows, because queued posts are listed before any page has loaded.
  */
 export default function PostList({ query, items, loadMore, renderPost, empty, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { outbox } = useAccount();
   const now = useNow(MINUTE_MS);
   const { isEnabled, isFetchingNextPage, isError, hasNextPage, fetchNextPage, refetch } = query;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { usePostActions } from '../../hooks/usePostActions.js';
 import PostMenuSheet from '../moderation/PostMenuSheet.js';
 
 /** The actions for `post`, which is `question` or one of its answers. Leaves the screen if the thread is removed. */
 export default function PostMenu({ post, question, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { deleteQuestion, deleteAnswer, blockUser, blockThread } = usePostActions();
   const postType = post.id === question.id ? 'question' : 'answer';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBackToClear } from '../../hooks/useBackToClear.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useQuestionFeed } from '../../hooks/useQuestions.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import BanNote from '../moderation/BanNote.js';
@@ -18,7 +18,7 @@ const NO_FILTERS = { topic: null, unanswered: false };
 
 /** The questions of one club, or without `clubId` those addressed to everyone or to any of the user's clubs. */
 export default function QuestionFeed({ clubId = null }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { banned } = useProfile();
   const [filters, setFilters] = useState(NO_FILTERS);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import { getAuthorName } from './labels.js';
 
@@ -9,7 +9,7 @@ const MAX_CHARACTER_COUNT = 200;
 
 /** The answer that a reply points at. `answer` is undefined when it is deleted, hidden or blocked. */
 export default function Quote({ answer, lineCount = 2, style }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const text = answer
     ? [...answer.body.replace(/\s+/g, ' ')].slice(0, MAX_CHARACTER_COUNT).join('')

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSend } from '../../hooks/useOutbox.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import AppText from '../AppText.js';
@@ -20,7 +20,7 @@ const LONG_THREAD_ANSWER_COUNT = 6;
 
 /** The screen of an available thread. The props are the result of `useThread`. */
 export default function Thread({ query, question, answers }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const account = useAccount();
   const { banned, notifyClub } = useProfile();
   const send = useSend();

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useToday.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -9,7 +9,7 @@ import PostHeader from './PostHeader.js';
 import QuestionTags from './QuestionTags.js';
 
 export default function ThreadQuestion({ question, onOpenMenu }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const now = useNow(MINUTE_MS);
   if (question.deleted) return <Note icon="delete-outline" tone="muted" text={t('club.thread.questionDeleted')} />;
 

@@ -1,8 +1,8 @@
 import { appendChecklistItem, ENTRY_FORM_SCHEMAS, ENTRY_MAX_LENGTHS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../context/CoreContext.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange } from '../../hooks/useRecords.js';
 import { useSingleSubmit } from '../../hooks/useSingleSubmit.js';
 import IconButton from '../IconButton.js';
@@ -12,7 +12,7 @@ const EMPTY_FORM = { text: '' };
 
 /** The keyboard stays open after a submit, so that several items can be added in a row. */
 export default function AddItemForm({ checklist, onAdded }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { newId } = useServices();
   const change = useChange();
   const { form, dropDraft } = useDraftForm(

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import { formatChecklistProgress } from '../../i18n/formatChecklistProgress.js';
 import AppText from '../AppText.js';
 import ProgressBar from '../ProgressBar.js';
 
 /** `track` is passed to ProgressBar. */
 export default function ChecklistProgress({ checklist, track }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { doneCount, items } = checklist;
 
   return (

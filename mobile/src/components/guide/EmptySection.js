@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useCore } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Steppe from '../art/Steppe.js';
 import LibraryState from '../LibraryState.js';
 import Placeholder from '../Placeholder.js';
 
 /** The loading, offline or empty state of a section that has no library items of `kind` to show. */
 export default function EmptySection({ kind, text }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
 
   return (

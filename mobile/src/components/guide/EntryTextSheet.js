@@ -1,8 +1,8 @@
 import { ENTRY_FORM_SCHEMAS, ENTRY_MAX_LENGTHS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSingleSubmit } from '../../hooks/useSingleSubmit.js';
 import Button from '../Button.js';
 import ButtonRow from '../ButtonRow.js';
@@ -14,7 +14,7 @@ import TextField from '../TextField.js';
  * `onSave(text)` resolves to whether the text was saved. Without `onDelete` the form creates a record.
  */
 export default function EntryTextSheet({ title, collection, draftKey, initialText = '', onSave, onDelete, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { form, dropDraft } = useDraftForm(draftKey, ENTRY_FORM_SCHEMAS[collection], { text: initialText });
 
   const handleSubmit = useSingleSubmit(form, async ({ text }) => {

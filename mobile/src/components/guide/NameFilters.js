@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import ChipGroup from '../ChipGroup.js';
 
 export default function NameFilters({ filters, origins, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const sexOptions = [
     { value: null, label: t('names.anySex') },
     { value: 'f', label: t('names.girls') },

@@ -1,6 +1,6 @@
 import { hasAnyAllergen } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { TEXTURE_ICONS } from '../../constants/guide.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useExcludedAllergens } from '../../hooks/useRecipes.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -10,7 +10,7 @@ import TagList from '../TagList.js';
 
 /** A recipe's age, cooking time, texture and allergens. */
 export default function RecipeFacts({ recipe }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [excludedAllergens] = useExcludedAllergens();
   const hasAllergens = recipe.allergens.length > 0;
 

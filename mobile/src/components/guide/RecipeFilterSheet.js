@@ -1,12 +1,12 @@
 import { ALLERGENS, RECIPE_AGES_MONTHS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Button from '../Button.js';
 import ChipGroup from '../ChipGroup.js';
 import Sheet from '../Sheet.js';
 
 /** `filters` comes from `useRecipes`. Each change applies immediately. */
 export default function RecipeFilterSheet({ filters, resultCount, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const ageOptions = [
     { value: null, label: t('recipes.anyAge') },
     ...RECIPE_AGES_MONTHS.map((months) => ({ value: months, label: t('recipes.ageOption', { months }) })),

@@ -1,8 +1,8 @@
 import { isWeaningAge } from '@botam/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCore } from '../../context/CoreContext.js';
 import { useArticles } from '../../hooks/useGuide.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useRecipes } from '../../hooks/useRecipes.js';
 import { useScrollReset } from '../../hooks/useScrollReset.js';
 import { useStage } from '../../hooks/useStage.js';
@@ -23,7 +23,7 @@ function describeResults(t, recipeCount, { ageMonths, excludedAllergens }) {
 }
 
 export default function RecipeList() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const stage = useStage();
   const guides = useArticles('first_foods');

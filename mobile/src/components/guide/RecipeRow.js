@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useGuideLink } from '../../hooks/useGuideLink.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Row from '../Row.js';
 
 export default function RecipeRow({ recipe }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const details = [
     t('recipes.fromAge', { months: recipe.minAgeMonths }),
     t('recipes.minutes', { minutes: recipe.minutes }),

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useScrollReset } from '../../hooks/useScrollReset.js';
 import LibraryState from '../LibraryState.js';
 import Placeholder from '../Placeholder.js';
@@ -9,7 +9,7 @@ import SearchResultRow from './SearchResultRow.js';
 
 /** `results` is null while the search index is being built. */
 export default function SearchResults({ query, results }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const listRef = useScrollReset(query);
   if (results === null) return <Spinner />;
 

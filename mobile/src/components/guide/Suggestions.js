@@ -1,9 +1,9 @@
 import { listSuggestions } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../constants/theme.js';
 import { useChecklists } from '../../hooks/useChecklists.js';
 import { useGuideItems } from '../../hooks/useGuide.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useExcludedAllergens } from '../../hooks/useRecipes.js';
 import { useStage } from '../../hooks/useStage.js';
 import AppText from '../AppText.js';
@@ -11,7 +11,7 @@ import SuggestionCard from './SuggestionCard.js';
 
 /** The "for you now" row. */
 export default function Suggestions() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const stage = useStage();
   const articles = useGuideItems('articles');
   const templates = useGuideItems('checklist-templates');

@@ -1,12 +1,12 @@
 import { isTimely } from '@botam/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGuideLink } from '../../hooks/useGuideLink.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import Row from '../Row.js';
 
 function TemplateRow({ template }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const stage = useStage();
   const link = useGuideLink({ type: 'template', item: template });
   const itemCount = t('checklists.itemCount', { count: template.items.length });

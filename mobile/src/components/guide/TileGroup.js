@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
@@ -13,7 +13,7 @@ const MIN_GRID_WIDTH = 310;
 
 /** A titled card of tiles, up to three to a row. With large text each tile takes a whole row. */
 export default function TileGroup({ group: { id, tone, sections } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const { navigate } = useNavigation();
   const { width, fontScale } = useWindowDimensions();

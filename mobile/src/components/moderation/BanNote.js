@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import Note from '../Note.js';
 
 /** Shows the ban's reason and links to support. Renders nothing unless the user is banned. */
 export default function BanNote() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { supportEmail } = useServices();
   const { banned, banReason } = useProfile();
   const openLink = useOpenLink();

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { fetchModerationLog } from '../../api/moderation.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useModerationPages } from '../../hooks/useModeration.js';
 import LogCard from './LogCard.js';
 import ModerationList from './ModerationList.js';
 
 export default function LogList({ onOpenTarget }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { query, items, loadMore } = useModerationPages(['log'], fetchModerationLog);
 
   return (

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Note from '../Note.js';
 
 export default function OfflineNote() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return useOnline() ? null : <Note icon="cloud-off-outline" text={t('moderation.offline')} />;
 }

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
 import ReportSheet from './ReportSheet.js';
 
 /** Offers Report for `reportTarget` (`{ targetType, targetId }`) and `removal` (a Row's props). Either may be null. */
 export default function PostMenuSheet({ title, reportTarget, removal, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isReporting, setIsReporting] = useState(false);
   if (isReporting) return <ReportSheet {...reportTarget} onDismiss={onDismiss} />;
 

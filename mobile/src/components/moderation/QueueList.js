@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fetchModerationQueue } from '../../api/moderation.js';
 import { GAP } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useModerationQuery } from '../../hooks/useModeration.js';
 import { useNow } from '../../hooks/useToday.js';
 import Note from '../Note.js';
@@ -10,7 +10,7 @@ import ModerationList from './ModerationList.js';
 import QueueCard from './QueueCard.js';
 
 export default function QueueList({ onOpenTarget }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const query = useModerationQuery(['queue'], fetchModerationQueue);
   const now = useNow(MINUTE_MS);
 

@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import ErrorText from '../ErrorText.js';
 import ToggleRow from '../ToggleRow.js';
 
 /** The `reason` field of a form, as a radio group. `hints[reason]` is rendered under the selected option. */
 export default function ReasonField({ control, reasons, getTitle, hints = {} }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { field, fieldState } = useController({ control, name: 'reason' });
 
   return (

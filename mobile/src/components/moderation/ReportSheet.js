@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import Sheet from '../Sheet.js';
 import BanNote from './BanNote.js';
@@ -8,7 +8,7 @@ import ReportResult from './ReportResult.js';
 
 /** Reports a post, or a problem with a room. Open it for a signed-in user only (see useGate). */
 export default function ReportSheet({ targetType, targetId, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { banned } = useProfile();
   const [queuedReport, setQueuedReport] = useState(null);
 

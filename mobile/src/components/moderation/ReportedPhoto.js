@@ -1,16 +1,16 @@
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { getReportedPhotoSource } from '../../api/moderation.js';
 import { RADIUS } from '../../constants/theme.js';
 import { useServices } from '../../context/CoreContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Note from '../Note.js';
 
 export default function ReportedPhoto({ id }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const { apiUrl } = useServices();
   const token = useAccount().getToken();

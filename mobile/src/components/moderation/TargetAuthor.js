@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
 import IconText from '../IconText.js';
@@ -8,7 +8,7 @@ import BanSheet from './BanSheet.js';
 import { formatUserName } from './formatUserName.js';
 
 export default function TargetAuthor({ target: { author, anonymous } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = formatUserName(author, t);
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -7,7 +7,7 @@ import ReportedPhoto from './ReportedPhoto.js';
 import TargetTags from './TargetTags.js';
 
 export default function TargetContent({ target }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { type, id, hidden, title, text, stars, parentId, parentTitle, earlierTexts } = target;
   const isInThread = type === 'question' || type === 'answer';

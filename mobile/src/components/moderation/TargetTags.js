@@ -1,5 +1,5 @@
 import { URGENT_REASONS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Tag from '../Tag.js';
 import TagList from '../TagList.js';
 
@@ -14,7 +14,7 @@ export function listTargetTags({ reasons, hidden }, t) {
 }
 
 export default function TargetTags({ target }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const tags = listTargetTags(target, t);
   if (tags.length === 0) return null;
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useGate } from '../../hooks/useGate.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
 import Button from '../Button.js';
 import PhotoSourceSheet from './PhotoSourceSheet.js';
 
 /** Takes the options of `usePhotoPicker` as props. */
 export default function AddPhotoButton({ targetId, maxCount, onPhoto }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { toast } = useFeedback();
   const pickPhotos = usePhotoPicker({ targetId, maxCount, onPhoto });
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AMENITY_ICONS } from '../../constants/rooms.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Tag from '../Tag.js';
 import TagList from '../TagList.js';
 
 export default function AmenityTags({ amenities }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <TagList>

@@ -1,13 +1,13 @@
 import { parseOpeningHours } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import { describeSchedule } from '../../i18n/roomText.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 
 /** Shows `hours` by weekday, or as typed when it cannot be parsed. */
 export default function HoursCard({ hours }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const schedule = parseOpeningHours(hours);
 
   return (

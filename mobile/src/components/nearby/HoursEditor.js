@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Card from '../Card.js';
 import ChipField from '../ChipField.js';
 import PeriodFields from './PeriodFields.js';
@@ -8,7 +8,7 @@ const MODES = ['weekly', 'always', 'unknown'];
 
 /** Edits the form's `hours` (see `hoursEditorField`). */
 export default function HoursEditor({ form }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const mode = useWatch({ control: form.control, name: 'hours.mode' });
 
   return (

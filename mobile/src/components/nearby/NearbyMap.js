@@ -1,10 +1,10 @@
 import { filterRooms, getDisplayStatus, mergeRoomLists, roundPosition, sortRoomsByDistance } from '@botam/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
 import { GUTTER } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useRoomSearch } from '../../hooks/useRoomQueries.js';
 import { ROOM_LISTS_KEY } from '../../store/roomCache.js';
 import FloatingButton from '../FloatingButton.js';
@@ -20,7 +20,7 @@ const MAX_PIN_COUNT = 100;
 
 /** Shows the rooms of `nearby` (see `useNearbyRooms`), and loads more around the centre when the map is moved. */
 export default function NearbyMap({ nearby, filters, addAction, onShowList, onOpenRoom }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { now, position, districtId } = nearby;
   const createHomeCamera = () => createCamera({ position, districtId, spanDegrees: NEIGHBOURHOOD_SPAN_DEGREES });
   const [camera, setCamera] = useState(createHomeCamera);

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
@@ -8,7 +8,7 @@ const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** Renders the attribution that the ODbL requires when any of `rooms` came from OpenStreetMap. */
 export default function OsmCredit({ rooms }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const openLink = useOpenLink();
   if (!rooms.some(({ source }) => source === 'osm')) return null;
 

@@ -1,16 +1,16 @@
 import { ALL_WEEKDAYS, formatMinutesOfDay, MAX_OPENING_PERIODS, parseTypedTime } from '@botam/domain';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useLargeText } from '../../hooks/useLargeText.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Button from '../Button.js';
 import ChipField from '../ChipField.js';
 import TextField from '../TextField.js';
 
 /** The weekdays and times of each opening period. */
 export default function PeriodFields({ form }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const isLargeText = useLargeText();
   const { fields: periods, append, remove } = useFieldArray({ control: form.control, name: 'hours.periods' });

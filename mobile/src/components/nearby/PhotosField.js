@@ -1,8 +1,8 @@
 import { MAX_ROOM_PHOTOS } from '@botam/domain';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCore } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import IconBadge from '../IconBadge.js';
@@ -11,7 +11,7 @@ import AddPhotoButton from './AddPhotoButton.js';
 import StoredPhoto from './StoredPhoto.js';
 
 export default function PhotosField({ form }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { services, reportFault } = useCore();
   const { field } = useController({ control: form.control, name: 'photoKeys' });
   const photoKeys = field.value;

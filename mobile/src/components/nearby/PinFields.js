@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useHasRoomDraft } from '../../hooks/useRoomForm.js';
 import Button from '../Button.js';
 import ButtonRow from '../ButtonRow.js';
@@ -16,7 +16,7 @@ import PinPreview from './PinPreview.js';
 
 /** The pin and the district. The pin is preset only from a real position, never from a district's centre. */
 export default function PinFields({ form, onPinChange }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { location, RoomMap } = useServices();
   const hasDraft = useHasRoomDraft();

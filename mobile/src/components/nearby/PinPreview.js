@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NEW_ROOM_PIN } from '../../constants/rooms.js';
 import { RADIUS } from '../../constants/theme.js';
 import { useServices } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { STREET_SPAN_DEGREES } from './mapCamera.js';
 
 /** A map that ignores touches, so that it does not capture the form's scrolling. */
 export default function PinPreview({ pin: { lat, lng } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { RoomMap } = useServices();
   const camera = useMemo(() => ({ centre: { lat, lng }, spanDegrees: STREET_SPAN_DEGREES }), [lat, lng]);
 

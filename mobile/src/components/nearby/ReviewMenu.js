@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { usePostActions } from '../../hooks/usePostActions.js';
 import PostMenuSheet from '../moderation/PostMenuSheet.js';
 
 /** Report and Block for another user's review. A deleted account's review can only be reported. */
 export default function ReviewMenu({ review, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { blockUser } = usePostActions();
   const removal = {
     icon: 'account-cancel',

@@ -1,10 +1,10 @@
 import { MAX_ROOM_PHOTOS } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useRoomEntries } from '../../hooks/useRoomQueries.js';
 import Button from '../Button.js';
@@ -15,7 +15,7 @@ import StoredPhoto from './StoredPhoto.js';
 
 /** The buttons that the room's `status` allows, and the photos that are waiting to upload. */
 export default function RoomActions({ room, hasOwnReview, onWriteReview, onReport }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const { banned } = useProfile();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useGate } from '../../hooks/useGate.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useRoomReviews } from '../../hooks/useRoomReviews.js';
 import { useStatusReport } from '../../hooks/useStatusReport.js';
@@ -24,7 +24,7 @@ import RoomPhotos from './RoomPhotos.js';
 import StatusButtons from './StatusButtons.js';
 
 export default function RoomDetail({ room, clockOffsetMs }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { cache } = useAccount();
   const { banned } = useProfile();

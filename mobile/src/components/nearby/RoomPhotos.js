@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { GUTTER } from '../../constants/theme.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSend } from '../../hooks/useOutbox.js';
 import { useRoomEntries } from '../../hooks/useRoomQueries.js';
 import Button from '../Button.js';
@@ -12,7 +12,7 @@ import RoomPhoto from './RoomPhoto.js';
 
 /** A strip of thumbnails. Each opens the full photo, with Delete for its author and Report for other users. */
 export default function RoomPhotos({ room, onReport }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { confirm } = useFeedback();
   const send = useSend();
   const [openPhotoId, setOpenPhotoId] = useState(null);

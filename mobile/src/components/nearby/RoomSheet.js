@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Button from '../Button.js';
 import Sheet from '../Sheet.js';
 import AmenityTags from './AmenityTags.js';
@@ -6,7 +6,7 @@ import OsmCredit from './OsmCredit.js';
 import RoomSummary from './RoomSummary.js';
 
 export default function RoomSheet({ room, now, onOpen, onDismiss }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Sheet title={room.name} onDismiss={onDismiss}>

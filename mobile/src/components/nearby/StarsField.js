@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STAR_VALUES } from '../../constants/rooms.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import FieldError from '../FieldError.js';
 import Icon from '../Icon.js';
 import Touchable from '../Touchable.js';
 
 export default function StarsField({ control }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { field, fieldState } = useController({ control, name: 'stars' });
 
   return (

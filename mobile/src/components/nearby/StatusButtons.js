@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
 import { MAX_FONT_SCALE } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ButtonRow from '../ButtonRow.js';
 
 export default function StatusButtons({ onReport }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useUnreadNotices } from '../../hooks/useUnreadNotices.js';
 import CountBadge from '../CountBadge.js';
 import IconButton from '../IconButton.js';
 
 /** A header button with the unread count. Renders nothing for a guest. */
 export default function NoticesButton() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { isGuest } = useAccount();
   const unreadCount = useUnreadNotices();

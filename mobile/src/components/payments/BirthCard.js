@@ -1,6 +1,6 @@
 import { addDays, BIRTH_TYPES, MAX_BABIES, MAX_CHILD_ORDER, TERM_DAYS } from '@botam/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useToday } from '../../hooks/useToday.js';
 import { describeChildOrder } from '../../services/payments/describeEstimate.js';
 import Card from '../Card.js';
@@ -11,7 +11,7 @@ import PickerField from '../PickerField.js';
 const listIntegers = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 export default function BirthCard({ control, stage }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const isMultiple = useWatch({ control, name: 'birthType' }) === 'multiple';
   const hasChildFields = stage.kind !== 'ended';

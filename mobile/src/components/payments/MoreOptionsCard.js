@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import Card from '../Card.js';
 import Icon from '../Icon.js';
 import Row from '../Row.js';
@@ -11,7 +11,7 @@ import ToggleRow from '../ToggleRow.js';
 
 /** The rarely needed inputs. The card starts expanded when one is set, and expands when one is invalid. */
 export default function MoreOptionsCard({ control }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { field: nuclearZone } = useController({ control, name: 'nuclearZone' });
   const [employment, monthsOfLast12] = useWatch({ control, name: ['employment', 'monthsOfLast12'] });
   const { errors } = useFormState({ control, name: 'monthsOfLast12' });

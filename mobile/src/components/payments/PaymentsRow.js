@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Row from '../Row.js';
 
 export default function PaymentsRow() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
 
   return (

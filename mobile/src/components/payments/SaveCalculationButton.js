@@ -1,16 +1,16 @@
 import { isSameCalculation, saveCalculation } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../context/CoreContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange } from '../../hooks/useRecords.js';
 import { useSavedCalculations } from '../../hooks/useSavedCalculations.js';
 import Button from '../Button.js';
 
 /** Saves `calculation`. When an equal one is already saved, it opens the saved list instead. */
 export default function SaveCalculationButton({ calculation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { clock, newId } = useServices();
   const { isGuest } = useAccount();

@@ -1,10 +1,10 @@
 import { formatPhone } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useCore } from '../../context/CoreContext.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useOutboxEntries } from '../../hooks/useOutbox.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { isUnsent } from '../../services/outbox/policy.js';
@@ -12,7 +12,7 @@ import Card from '../Card.js';
 import Row from '../Row.js';
 
 export default function AccountCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { session } = useCore();
   const { confirm } = useFeedback();

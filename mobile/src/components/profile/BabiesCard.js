@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import Card from '../Card.js';
 import Row from '../Row.js';
 
 export default function BabiesCard({ stage }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { babyName } = useStageWords();
   const { navigate } = useNavigation();
   if (stage.babies.length === 0) return null;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Card from '../Card.js';
 import Row from '../Row.js';
 import SupportRow from './SupportRow.js';
 
 export default function HelpCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
 
   return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenLink } from '../../hooks/useOpenLink.js';
 import Row from '../Row.js';
 
 export default function SupportRow() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { supportEmail } = useServices();
   const openLink = useOpenLink();
 

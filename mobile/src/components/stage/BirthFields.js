@@ -1,6 +1,6 @@
 import { addDays, FIRST_YEAR_DAYS, MAX_BABIES } from '@botam/domain';
 import { Controller, useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useToday } from '../../hooks/useToday.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -12,7 +12,7 @@ export const NEW_BABY = { name: '', sex: 'unset' };
 
 /** The first `kept` babies cannot be taken off the list: they are stored already. */
 export default function BirthFields({ control, kept = 1 }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const { fields: babies, append, remove } = useFieldArray({ control, name: 'babies' });
   const sexes = ['f', 'm'].map((value) => ({ value, label: t(`stage.sexes.${value}`) }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Card from '../Card.js';
 import Row from '../Row.js';
 
@@ -8,7 +8,7 @@ const MAX_DAYS_TO_GO = 21;
 
 /** A shortcut to the birth form. Renders nothing before term. */
 export default function BirthRow({ stage }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   if (stage.kind !== 'pregnant' || stage.outdated || stage.daysToGo > MAX_DAYS_TO_GO) return null;
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import CamelCalf from '../art/CamelCalf.js';
 import CallRows from '../CallRows.js';
 import Card from '../Card.js';
@@ -6,7 +6,7 @@ import LibraryState from '../LibraryState.js';
 import Placeholder from '../Placeholder.js';
 
 export default function MissingCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { pregnancyStage } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useToday } from '../../hooks/useToday.js';
 import CamelCalf from '../art/CamelCalf.js';
 import FirstSteps from '../art/FirstSteps.js';
@@ -12,7 +12,7 @@ import Week30Message from '../stage/Week30Message.js';
 
 /** What Today says when no week is current: before the journey, after it, or when it has stopped. */
 export default function NoWeekCard({ stage }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const today = useToday();
   const awaited = useDevice(({ awaitedDueDate }) => awaitedDueDate);

@@ -1,5 +1,5 @@
 import { buildCatchUpChanges } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useSaveMarks, useVaccineFormat } from '../../hooks/useVaccines.js';
@@ -13,7 +13,7 @@ const listUnmarkedVisits = ({ visits }) =>
 
 /** Offers "all given so far" for the past visits of `timeline` that precede its first mark. */
 export default function CatchUpCard({ timeline, timelines }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatAge } = useVaccineFormat();
   const { babyName } = useStageWords();
   const stage = useStage();

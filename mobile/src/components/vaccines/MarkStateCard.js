@@ -1,6 +1,6 @@
 import { getPostponementRange } from '@botam/domain';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useToday } from '../../hooks/useToday.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
@@ -9,7 +9,7 @@ import DateField from '../DateField.js';
 
 /** The `state` field of the mark form, with the date field that the chosen state takes. */
 export default function MarkStateCard({ control, baby, doses }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const { value: state, onChange } = useController({ control, name: 'state' }).field;
   const states = doses.some(({ isMarked }) => isMarked) ? ['given', 'postponed', 'due'] : ['given', 'postponed'];

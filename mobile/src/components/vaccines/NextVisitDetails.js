@@ -1,7 +1,7 @@
 import { daysBetween, isVaccinationPending } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushPermission } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import AppText from '../AppText.js';
@@ -10,7 +10,7 @@ import VisitActions from './VisitActions.js';
 
 /** The expanded part of the next visit's card: its pending doses, its actions and its reminder. */
 export default function NextVisitDetails({ baby, visit }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { notifyVaccines } = useProfile();
   const permission = usePushPermission();
   const today = useToday();

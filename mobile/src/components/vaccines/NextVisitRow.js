@@ -1,6 +1,6 @@
 import { findNextVaccination } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -9,7 +9,7 @@ import Row from '../Row.js';
 
 /** The next visit of any baby. It names the baby only when the siblings do not share that visit. */
 export default function NextVisitRow() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { formatTitle, formatStatus } = useVaccineFormat();
   const { babyName } = useStageWords();

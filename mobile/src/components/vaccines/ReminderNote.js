@@ -1,5 +1,5 @@
 import { patchProfile } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange, useProfile } from '../../hooks/useRecords.js';
 import { useReminderPrompt } from '../../hooks/useReminderPrompt.js';
 import Note from '../Note.js';
@@ -7,7 +7,7 @@ import PermissionNote from '../PermissionNote.js';
 
 /** Requests the notification permission, and explains why visit reminders cannot arrive when they cannot. */
 export default function ReminderNote() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { notifyVaccines } = useProfile();
   const change = useChange();
   useReminderPrompt(notifyVaccines);

@@ -1,12 +1,12 @@
 import { isVaccinationPending } from '@botam/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import Note from '../Note.js';
 import ReminderNote from './ReminderNote.js';
 
 /** The note above a timeline: how its dates were obtained, or the state of its reminders. */
 export default function TimelineNote({ stage, timeline: { baby, visits } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
 
   if (stage.kind === 'none') {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useVaccineFormat } from '../../hooks/useVaccines.js';
 import Button from '../Button.js';
 import ButtonRow from '../ButtonRow.js';
 
 /** Opens the mark form. A dose that was moved to a different day than `visit.date` is not preselected. */
 export default function VisitActions({ baby, visit }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { formatTitle } = useVaccineFormat();
   const isGiven = visit.status === 'given';

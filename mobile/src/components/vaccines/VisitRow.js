@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useVaccineFormat } from '../../hooks/useVaccines.js';
 import Row from '../Row.js';
 import { getStatusAppearance } from './statusAppearance.js';
 
 export default function VisitRow({ baby, visit }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { navigate } = useNavigation();
   const { formatAge, formatStatus } = useVaccineFormat();
 

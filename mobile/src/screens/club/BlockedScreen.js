@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { fetchBlocks } from '../../api/club.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -9,12 +8,13 @@ import QueryState from '../../components/QueryState.js';
 import Screen from '../../components/Screen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useClubList } from '../../hooks/useClubList.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSend } from '../../hooks/useOutbox.js';
 
 const ICONS = { user: 'account-cancel', thread: 'eye-off' };
 
 export default function BlockedScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { toast } = useFeedback();
   const send = useSend();
   const { query, items } = useClubList('blocks', fetchBlocks);

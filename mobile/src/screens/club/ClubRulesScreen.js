@@ -1,5 +1,4 @@
 import { patchProfile } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -7,6 +6,7 @@ import IconText from '../../components/IconText.js';
 import SupportRow from '../../components/profile/SupportRow.js';
 import Screen from '../../components/Screen.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange, useProfile } from '../../hooks/useRecords.js';
 
 const RULES = [
@@ -18,7 +18,7 @@ const RULES = [
 ];
 
 export default function ClubRulesScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isGuest } = useAccount();
   const { clubRulesAccepted } = useProfile();
   const change = useChange();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Steppe from '../../components/art/Steppe.js';
 import ClubInvitation from '../../components/club/ClubInvitation.js';
 import MyClubs from '../../components/club/MyClubs.js';
@@ -9,10 +8,11 @@ import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import TabbedContent from '../../components/TabbedContent.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 
 export default function ClubScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isGuest } = useAccount();
   const stage = useStage();
   const [hasOptedIn, setHasOptedIn] = useState(false);

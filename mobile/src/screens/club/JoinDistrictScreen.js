@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import DistrictPicker from '../../components/DistrictPicker.js';
 import Screen from '../../components/Screen.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useMemberships } from '../../hooks/useMemberships.js';
 
 export default function JoinDistrictScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { joinClub } = useMemberships();
 
   async function handleSelect(districtId) {

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import OwnAnswers from '../../components/club/OwnAnswers.js';
 import OwnQuestions from '../../components/club/OwnQuestions.js';
 import Screen from '../../components/Screen.js';
 import TabbedContent from '../../components/TabbedContent.js';
+import { useLocale } from '../../hooks/useLocale.js';
 
 export default function MyPostsScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Screen title={t('profile.posts')} scroll={false}>

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import ClubInvitation from '../../components/club/ClubInvitation.js';
 import Thread from '../../components/club/Thread.js';
 import Placeholder from '../../components/Placeholder.js';
 import QueryState from '../../components/QueryState.js';
 import Screen from '../../components/Screen.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useMarkNoticesRead } from '../../hooks/useMarkNoticesRead.js';
 import { useThread } from '../../hooks/useThread.js';
 
 function ThreadLoader({ questionId }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const thread = useThread(questionId);
   useMarkNoticesRead(questionId);
   if (thread.question) return <Thread {...thread} />;

@@ -1,6 +1,5 @@
 import { createChecklist, listAvailableTemplates } from '@botam/domain';
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -13,11 +12,12 @@ import SyncNote from '../../components/SyncNote.js';
 import { useCore, useServices } from '../../context/CoreContext.js';
 import { useChecklists } from '../../hooks/useChecklists.js';
 import { useGuideItems } from '../../hooks/useGuide.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange } from '../../hooks/useRecords.js';
 import { useStage } from '../../hooks/useStage.js';
 
 export default function ChecklistsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const { clock, newId } = useServices();
   const change = useChange();

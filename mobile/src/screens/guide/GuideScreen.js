@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import GuideHome from '../../components/guide/GuideHome.js';
 import PinnedSearchBar from '../../components/guide/PinnedSearchBar.js';
 import SearchResults from '../../components/guide/SearchResults.js';
@@ -8,11 +7,12 @@ import Screen from '../../components/Screen.js';
 import { useBackToClear } from '../../hooks/useBackToClear.js';
 import { usePurgeDeletedEntries } from '../../hooks/useChecklists.js';
 import { useGuideSearch } from '../../hooks/useGuideSearch.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { MIN_QUERY_WORD_LENGTH } from '../../services/search/terms.js';
 
 export default function GuideScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const stage = useStage();
   const isScreenFocused = useIsFocused();
   const [text, setText] = useState('');

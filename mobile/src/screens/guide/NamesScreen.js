@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import BabyContentPage from '../../components/guide/BabyContentPage.js';
 import EmptySection from '../../components/guide/EmptySection.js';
 import NameFilters from '../../components/guide/NameFilters.js';
@@ -9,11 +8,12 @@ import RowList from '../../components/guide/RowList.js';
 import Note from '../../components/Note.js';
 import Placeholder from '../../components/Placeholder.js';
 import Segments from '../../components/Segments.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useNames } from '../../hooks/useNames.js';
 import { useScrollReset } from '../../hooks/useScrollReset.js';
 
 export default function NamesScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { names, origins, totalCount, favouriteCount, filters, updateFilters, resetFilters } = useNames();
   const listRef = useScrollReset(filters.query);
 

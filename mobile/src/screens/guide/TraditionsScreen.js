@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import ArticleListPage from '../../components/guide/ArticleListPage.js';
+import { useLocale } from '../../hooks/useLocale.js';
 
 export default function TraditionsScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   return <ArticleListPage section="tradition" title={t('guide.sections.traditions')} />;
 }

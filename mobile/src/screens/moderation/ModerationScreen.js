@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import BanList from '../../components/moderation/BanList.js';
 import LogList from '../../components/moderation/LogList.js';
 import QueueList from '../../components/moderation/QueueList.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import TabbedContent from '../../components/TabbedContent.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useModerationUpdates } from '../../hooks/useModeration.js';
 import { useProfile } from '../../hooks/useRecords.js';
 
 export default function ModerationScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { role } = useProfile();
   const handleOpenTarget = (type, id) => navigation.navigate('ReportedPost', { type, id });
   useModerationUpdates();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { fetchReportedTarget } from '../../api/moderation.js';
 import DecisionButtons from '../../components/moderation/DecisionButtons.js';
 import OfflineNote from '../../components/moderation/OfflineNote.js';
@@ -8,11 +7,12 @@ import Note from '../../components/Note.js';
 import Placeholder from '../../components/Placeholder.js';
 import QueryState from '../../components/QueryState.js';
 import Screen from '../../components/Screen.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useModerationQuery } from '../../hooks/useModeration.js';
 
 export default function ReportedPostScreen({ navigation, route }) {
   const { type, id } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const query = useModerationQuery(['target', type, id], (http) => fetchReportedTarget(http, { type, id }));
   const target = query.data;
   const title = t(`report.titles.${type}`);

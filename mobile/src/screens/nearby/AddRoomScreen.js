@@ -7,7 +7,6 @@ import {
   ROOM_NAME_MAX,
 } from '@botam/domain';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
@@ -21,12 +20,13 @@ import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
 import { AMENITY_ICONS } from '../../constants/rooms.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useHasRoomDraft, useRoomForm } from '../../hooks/useRoomForm.js';
 
 /** RoomPinScreen returns its result in `route.params.pin`. */
 export default function AddRoomScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { confirm, toast } = useFeedback();
   const { banned } = useProfile();
   const hasDraft = useHasRoomDraft();

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import List from '../../components/List.js';
 import ReviewCard from '../../components/nearby/ReviewCard.js';
 import Placeholder from '../../components/Placeholder.js';
 import QueryState from '../../components/QueryState.js';
 import Screen from '../../components/Screen.js';
 import SyncNote from '../../components/SyncNote.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useOwnReviews } from '../../hooks/useRoomReviews.js';
 
 export default function MyReviewsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { query, reviews } = useOwnReviews();
 
   function renderReview({ item }) {

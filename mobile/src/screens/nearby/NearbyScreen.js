@@ -1,6 +1,5 @@
 import { ROOM_FILTERS } from '@botam/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChipGroup from '../../components/ChipGroup.js';
 import LiveRooms from '../../components/nearby/LiveRooms.js';
@@ -11,6 +10,7 @@ import Segments from '../../components/Segments.js';
 import { GUTTER } from '../../constants/theme.js';
 import { useServices } from '../../context/CoreContext.js';
 import { useGate } from '../../hooks/useGate.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useNearbyRooms } from '../../hooks/useNearbyRooms.js';
 import { useHasRoomDraft } from '../../hooks/useRoomForm.js';
 import { ROOM_LISTS_KEY } from '../../store/roomCache.js';
@@ -18,7 +18,7 @@ import { ROOM_LISTS_KEY } from '../../store/roomCache.js';
 const VIEWS = ['map', 'list'];
 
 export default function NearbyScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { RoomMap } = useServices();
   const nearby = useNearbyRooms();
   const hasDraft = useHasRoomDraft();

@@ -1,5 +1,4 @@
 import { REVIEW_TEXT_MAX, reviewFields } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import BanNote from '../../components/moderation/BanNote.js';
@@ -10,13 +9,14 @@ import { useFeedback } from '../../context/FeedbackContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useRoomEntries } from '../../hooks/useRoomQueries.js';
 
 /** `route.params` has `stars` and `text` when the user has already reviewed the room. */
 export default function ReviewScreen({ navigation, route }) {
   const { roomId, roomName, stars = null, text = '' } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { confirm, toast } = useFeedback();
   const { outbox } = useAccount();
   const { banned, displayName } = useProfile();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import { createCamera, STREET_SPAN_DEGREES } from '../../components/nearby/mapCamera.js';
@@ -8,11 +7,12 @@ import Note from '../../components/Note.js';
 import Screen from '../../components/Screen.js';
 import { NEW_ROOM_PIN } from '../../constants/rooms.js';
 import { GUTTER, RADIUS } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useLastPosition } from '../../hooks/usePosition.js';
 import { useProfile } from '../../hooks/useRecords.js';
 
 export default function RoomPinScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { districtId } = useProfile();
   const userPosition = useLastPosition();
   const [pin, setPin] = useState(route.params.pin);

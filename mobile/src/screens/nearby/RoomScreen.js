@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import RoomDetail from '../../components/nearby/RoomDetail.js';
 import Placeholder from '../../components/Placeholder.js';
 import QueryState from '../../components/QueryState.js';
 import Screen from '../../components/Screen.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useMarkNoticesRead } from '../../hooks/useMarkNoticesRead.js';
 import { useRoom } from '../../hooks/useRoomQueries.js';
 
 export default function RoomScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const query = useRoom(route.params.id);
   useMarkNoticesRead(route.params.id);
 

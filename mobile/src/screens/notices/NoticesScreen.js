@@ -1,5 +1,4 @@
 import { groupNotices, MINUTE_MS } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import List from '../../components/List.js';
 import NoticeRow from '../../components/notices/NoticeRow.js';
@@ -9,6 +8,7 @@ import QueryState from '../../components/QueryState.js';
 import Screen from '../../components/Screen.js';
 import SyncNote from '../../components/SyncNote.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useNotices } from '../../hooks/useNotices.js';
 import { useSend } from '../../hooks/useOutbox.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -22,7 +22,7 @@ function getRoute({ kind, sourceType, targetId }) {
 }
 
 export default function NoticesScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isGuest } = useAccount();
   const { notifyClub } = useProfile();
   const { query, notices } = useNotices();

@@ -1,11 +1,11 @@
 import { patchProfile } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import DistrictPicker from '../../components/DistrictPicker.js';
 import StepScreen from '../../components/StepScreen.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useFinishStage } from '../../hooks/useStartStage.js';
 
 export default function FirstDistrictScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const finish = useFinishStage();
 
   return (

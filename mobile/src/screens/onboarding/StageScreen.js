@@ -1,6 +1,5 @@
 import { birthForm, pregnancyForm, toTypedDate } from '@botam/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import ChoiceCards from '../../components/ChoiceCards.js';
 import BirthFields, { NEW_BABY } from '../../components/stage/BirthFields.js';
@@ -9,11 +8,12 @@ import StepScreen from '../../components/StepScreen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useDevice } from '../../hooks/useAccount.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { STAGE_DRAFTS, useStartStage } from '../../hooks/useStartStage.js';
 import { useToday } from '../../hooks/useToday.js';
 
 export default function StageScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { confirm } = useFeedback();
   const { startPregnant, startBorn } = useStartStage();
   const today = useToday();

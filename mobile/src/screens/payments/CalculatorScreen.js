@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Steppe from '../../components/art/Steppe.js';
 import Button from '../../components/Button.js';
@@ -12,11 +11,12 @@ import Screen from '../../components/Screen.js';
 import { useCore } from '../../context/CoreContext.js';
 import { useCalculatorForm } from '../../hooks/useCalculatorForm.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSavedCalculations } from '../../hooks/useSavedCalculations.js';
 import { useStage } from '../../hooks/useStage.js';
 
 export default function CalculatorScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const stage = useStage();
   const hasRules = useLibrary('rule-sets').length > 0;

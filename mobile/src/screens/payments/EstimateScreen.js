@@ -1,17 +1,17 @@
 import { estimatePayments, omitChildPayments } from '@botam/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
 import EstimateView from '../../components/payments/EstimateView.js';
 import SaveCalculationButton from '../../components/payments/SaveCalculationButton.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useShareEstimate } from '../../hooks/useShareEstimate.js';
 import { useStage } from '../../hooks/useStage.js';
 
 export default function EstimateScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { shareEstimate, isSharing } = useShareEstimate();
   const ruleSets = useLibrary('rule-sets');
   const isEnded = useStage().kind === 'ended';

@@ -1,15 +1,15 @@
 import { hasNewerRules } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import SavedCalculationCard from '../../components/payments/SavedCalculationCard.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import { useCore } from '../../context/CoreContext.js';
 import { useLibrary } from '../../hooks/useLibrary.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useSavedCalculations } from '../../hooks/useSavedCalculations.js';
 
 export default function SavedCalculationsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const calculations = useSavedCalculations();
   const ruleSets = useLibrary('rule-sets');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import CamelCalf from '../../components/art/CamelCalf.js';
 import Card from '../../components/Card.js';
@@ -6,9 +5,10 @@ import Markdown from '../../components/Markdown.js';
 import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import { useServices } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 
 export default function AboutScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { version } = useServices();
 
   return (

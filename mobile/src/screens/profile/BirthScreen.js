@@ -1,16 +1,16 @@
 import { birthForm, saveBirth, toTypedDate } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
 import BirthFields, { NEW_BABY } from '../../components/stage/BirthFields.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange } from '../../hooks/useRecords.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useToday } from '../../hooks/useToday.js';
 
 /** Enters the birth, or corrects it. */
 export default function BirthScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const stage = useStage();
   const today = useToday();
   const change = useChange();

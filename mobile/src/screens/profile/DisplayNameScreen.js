@@ -1,17 +1,17 @@
 import { DISPLAY_NAME_MAX, patchProfile, profileFields } from '@botam/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import StepScreen from '../../components/StepScreen.js';
 import TextField from '../../components/TextField.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange, useProfile } from '../../hooks/useRecords.js';
 
 const resolver = zodResolver(profileFields.pick({ displayName: true }));
 
 export default function DisplayNameScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const change = useChange();
   const { control, handleSubmit } = useForm({
     resolver,

@@ -1,11 +1,11 @@
 import { patchProfile } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import DistrictPicker from '../../components/DistrictPicker.js';
 import Screen from '../../components/Screen.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange, useProfile } from '../../hooks/useRecords.js';
 
 export default function DistrictScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const profile = useProfile();
   const change = useChange();
 

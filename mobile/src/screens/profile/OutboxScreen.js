@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import List from '../../components/List.js';
@@ -6,6 +5,7 @@ import Placeholder from '../../components/Placeholder.js';
 import Screen from '../../components/Screen.js';
 import WriteState from '../../components/WriteState.js';
 import { useCore } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useOutboxEntries } from '../../hooks/useOutbox.js';
 import { useStage } from '../../hooks/useStage.js';
 import { WRITE_KINDS } from '../../services/outbox/kinds.js';
@@ -20,7 +20,7 @@ function linesOf(entries) {
 }
 
 export default function OutboxScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const entries = useOutboxEntries(isUnsent);
   const isEnded = useStage().kind === 'ended';

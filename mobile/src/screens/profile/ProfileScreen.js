@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import BanNote from '../../components/moderation/BanNote.js';
 import AccountCard from '../../components/profile/AccountCard.js';
 import BabiesCard from '../../components/profile/BabiesCard.js';
@@ -8,10 +7,11 @@ import SettingsCard from '../../components/profile/SettingsCard.js';
 import StageCard from '../../components/profile/StageCard.js';
 import Screen from '../../components/Screen.js';
 import SyncNote from '../../components/SyncNote.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 
 export default function ProfileScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const stage = useStage();
 
   return (

@@ -1,17 +1,17 @@
 import { patchRecord, removeRecord, undoBirth, undoEnding } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import { useFeedback } from '../../context/FeedbackContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useChange, useRecords } from '../../hooks/useRecords.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 
 /** The quiet entries. No reason is asked for, and nothing follows up. */
 export default function StageChangesScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { confirm } = useFeedback();
   const { babyName } = useStageWords();
   const stage = useStage();

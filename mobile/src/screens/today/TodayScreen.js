@@ -1,5 +1,4 @@
 import { isFollowingWeeks } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import PaymentsRow from '../../components/payments/PaymentsRow.js';
 import Row from '../../components/Row.js';
@@ -12,11 +11,12 @@ import ThisWeek from '../../components/today/ThisWeek.js';
 import NextVisitRow from '../../components/vaccines/NextVisitRow.js';
 import WhenToCallRow from '../../components/WhenToCallRow.js';
 import { useCore } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 
 export default function TodayScreen({ navigation: { navigate } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const { stageTitle, stageDetails } = useStageWords();
   const stage = useStage();

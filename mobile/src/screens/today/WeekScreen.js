@@ -1,16 +1,16 @@
 import { readableWeeks } from '@botam/domain';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Screen from '../../components/Screen.js';
 import WeekCard from '../../components/today/WeekCard.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import WeeksScreen from './WeeksScreen.js';
 
 export default function WeekScreen({ navigation, route }) {
   const { week } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { weekTitle } = useStageWords();
   const weeks = readableWeeks(useStage());
   // A link, or a stage that has changed under an open screen, can name a week that is not hers to read.

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup.js';
 import LibraryState from '../../components/LibraryState.js';
 import Placeholder from '../../components/Placeholder.js';
@@ -14,6 +13,7 @@ import TimelineNote from '../../components/vaccines/TimelineNote.js';
 import VisitCalendar from '../../components/vaccines/VisitCalendar.js';
 import VisitList from '../../components/vaccines/VisitList.js';
 import { useCore } from '../../context/CoreContext.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useVaccineTimelines } from '../../hooks/useVaccines.js';
@@ -21,7 +21,7 @@ import { useVaccineTimelines } from '../../hooks/useVaccines.js';
 const VIEWS = ['list', 'calendar'];
 
 export default function VaccinationsScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { sync } = useCore();
   const { babyName } = useStageWords();
   const stage = useStage();

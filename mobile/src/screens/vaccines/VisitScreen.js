@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Screen from '../../components/Screen.js';
@@ -6,12 +5,13 @@ import UnavailablePage from '../../components/UnavailablePage.js';
 import DoseCard from '../../components/vaccines/DoseCard.js';
 import VisitActions from '../../components/vaccines/VisitActions.js';
 import WhenToCallRow from '../../components/WhenToCallRow.js';
+import { useLocale } from '../../hooks/useLocale.js';
 import { useStage } from '../../hooks/useStage.js';
 import { useStageWords } from '../../hooks/useStageWords.js';
 import { useVaccineFormat, useVisit } from '../../hooks/useVaccines.js';
 
 export default function VisitScreen({ navigation: { navigate }, route }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatTitle } = useVaccineFormat();
   const { babyName } = useStageWords();
   const stage = useStage();
