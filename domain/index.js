@@ -5,6 +5,7 @@ export * from './account/guestImport.js';
 export * from './account/profile.js';
 export * from './account/signIn.js';
 export * from './account/snapshot.js';
+export * from './account/staleChanges.js';
 export * from './club/index.js';
 export * from './content/index.js';
 export * from './errors.js';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { uuid } from '../input/fields.js';
 import { COLLECTIONS } from './collections.js';
 import { profileFields } from './profile.js';
 
@@ -20,3 +21,9 @@ const changeSchema = z.discriminatedUnion('collection', [
 ]);
 
 export const changesSchema = z.object({ changes: z.array(changeSchema).min(1).max(MAX_CHANGES_PER_WRITE) });
+
+/** `ageMs` is the time that the write spent in the outbox of the phone `installId`. */
+export const changesRequestSchema = changesSchema.extend({
+  ageMs: z.int().min(0).default(0),
+  installId: uuid.nullable().default(null),
+});

@@ -51,6 +51,20 @@ test('a write queued offline is sent after a restart', async () => {
   await waitUntil(() => expect(listSentBodies()).toEqual(['Да']));
 });
 
+test('a private write carries its age and the install id', async () => {
+  const { device, core, records, getEntries } = await startSignedIn({ online: false });
+  await records.change([patchProfile({ theme: 'dark' })]);
+  await waitUntil(() => expect(getEntries()[0].attempts).toBe(1));
+  device.clock.advance(DAY_MS);
+
+  device.setOnline(true);
+  await waitUntil(() => expect(getEntries()).toEqual([]));
+
+  const [{ body }] = device.server.getRequests('POST /me/changes');
+  expect(body.ageMs).toBeGreaterThanOrEqual(DAY_MS);
+  expect(body.installId).toBe(core.device.getState().installId);
+});
+
 test('a write added right after a restart joins the stored entries', async () => {
   const { device, core, addAnswer } = await startSignedIn({ online: false });
   await Promise.all([addAnswer('1'), addAnswer('2')]);

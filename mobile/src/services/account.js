@@ -35,7 +35,8 @@ export async function openAccount(id, defaults, { services, storage, device, que
   const http = createHttp(services, { getToken, onSignedOut, onReach });
   const realtime = createRealtime(services, { getToken, onSignedOut });
   const settle = async ({ kind, payload }) => closed || WRITE_KINDS[kind].settle?.(payload, account);
-  const outbox = await openOutbox({ area, http, services, canSend: getToken, settle, reportFault });
+  const { installId } = device.getState();
+  const outbox = await openOutbox({ area, http, services, installId, canSend: getToken, settle, reportFault });
   const [records, drafts, cache] = await Promise.all([
     openRecords({ area, outbox, http, isGuest, defaults }),
     openStoredStore(area, 'drafts', z.looseObject({}), {}),

@@ -1,4 +1,4 @@
-import { changesSchema } from '@botam/domain';
+import { changesRequestSchema } from '@botam/domain';
 import * as z from 'zod';
 import { perHour } from '../http/rateLimit.js';
 import { orNotFound } from '../http/validate.js';
@@ -17,12 +17,12 @@ export const profileRoutes = [
     method: 'post',
     path: '/me/changes',
     access: 'account',
-    body: changesSchema,
+    body: changesRequestSchema,
     queued: true,
     limit: perHour('changes', 3000),
     async handle(context) {
       const { user, body, revision, realtime, afterCommit } = context;
-      await saveChanges(context, body.changes);
+      await saveChanges(context, body);
       afterCommit(() => realtime.emit(userChannel(user.id), 'me:changed', { revision }));
     },
   },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cp } from 'node:fs/promises';
-import { CONTENT_KINDS } from '@botam/domain';
+import { CONTENT_KINDS, removeRecord } from '@botam/domain';
 import { readStarterContent } from '@botam/server/src/content/starterFiles.js';
 import { buildName, createContentClient } from '@botam/server/test/support/content.js';
 import sharp from 'sharp';
@@ -74,7 +74,7 @@ export async function populateSystem(system) {
     editor: await createMember(system, { role: 'editor' }),
   };
 
-  await users.owner.change(buildPrivateRecords(system.clock.now()));
+  await users.owner.change(buildPrivateRecords(system.clock.now()), removeRecord('excludedAllergens', 'fish'));
   await banUser(users.moderator, users.banned);
   await setBlock(users.owner, 'user', (await createMember(system)).id);
   const roomIds = await addRoomData(users);

@@ -7,7 +7,7 @@ import { ROOM_WRITES } from './roomWrites.js';
 /**
  * Everything that the outbox can send. Its title on the waiting screen is the text `writes.<kind>`. A kind has:
  *
- * - `send(http, payload, { ageMs, services })`: makes one request, or throws a Refusal with a 4xx `status`;
+ * - `send(http, payload, { ageMs, installId, services })`: makes one request, or throws a Refusal with a 4xx `status`;
  * - `subjects(payload)`: names for the things that it writes to. Writes that share one keep their order;
  *
  * and may have:

@@ -9,7 +9,7 @@ const MAX_IN_FLIGHT = 3;
  * One account's writes on their way to the server: a store of `{ entries }`, oldest first, each 'waiting',
  * 'sending', 'sent' or 'failed'. An entry's id is its Idempotency-Key, so sending it twice does no harm.
  */
-export async function openOutbox({ area, http, services, canSend, settle, reportFault }) {
+export async function openOutbox({ area, http, services, installId, canSend, settle, reportFault }) {
   const files = entryFiles(area);
   const stored = await files.readAll();
   const store = createStore(() => ({ entries: stored }));
@@ -44,7 +44,7 @@ export async function openOutbox({ area, http, services, canSend, settle, report
     update(entry.id, { state: 'sending' });
     try {
       const ageMs = Math.max(0, now() - entry.createdAt);
-      const { revision } = await kind.send(http.forWrite(entry.id), entry.payload, { ageMs, services });
+      const { revision } = await kind.send(http.forWrite(entry.id), entry.payload, { ageMs, installId, services });
       update(entry.id, { state: 'sent', revision });
     } catch (error) {
       reportFault(error);
