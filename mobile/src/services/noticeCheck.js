@@ -1,5 +1,6 @@
 import { applyChanges } from '@botam/domain';
 import { createHttp } from '../api/client.js';
+import { putPushToken } from '../api/notices.js';
 import { openDevice } from '../store/device.js';
 import { readSnapshot } from '../store/records.js';
 import { createStorage } from '../store/storage.js';
@@ -27,14 +28,23 @@ export async function runNoticeCheck(services, platform) {
   const { installId, session } = await readDevice();
   if (!session?.token) return;
 
-  await deliverNotices({
-    http: createHttp(services, { getToken: () => session.token, onReach: () => {} }),
+  const http = createHttp(services, { getToken: () => session.token, onReach: () => {} });
+  const delivery = {
+    http,
     services,
     installId,
-    platform,
     async getRecords() {
       const isSignedIn = (await readDevice()).session?.token === session.token;
       return isSignedIn ? readRecords(areaOf(storage, session.userId)) : null;
     },
-  });
+  };
+
+  try {
+    await deliverNotices(delivery);
+  } catch (error) {
+    // The install is unregistered only if the app was closed, or lost its signal, right after sign-in.
+    if (error.code !== 'not_found') throw error;
+    await putPushToken(http, installId, platform);
+    await deliverNotices(delivery);
+  }
 }

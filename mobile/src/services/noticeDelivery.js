@@ -1,18 +1,7 @@
 import { getNoticeLink, groupNotices, stageOf, todayInAlmaty } from '@botam/domain';
-import { fetchUndeliveredNotices, postDeliveries, putPushToken } from '../api/notices.js';
+import { fetchUndeliveredNotices, postDeliveries } from '../api/notices.js';
 import { getTranslator } from '../i18n/getTranslator.js';
 import { filterVisibleNotices } from './noticeVisibility.js';
-
-/** The server answers 404 until `installId` is bound to the current session, which happens once per sign-in. */
-async function fetchWithRegistration(http, installId, platform) {
-  try {
-    return await fetchUndeliveredNotices(http, installId);
-  } catch (error) {
-    if (error.code !== 'not_found') throw error;
-    await putPushToken(http, installId, platform);
-    return fetchUndeliveredNotices(http, installId);
-  }
-}
 
 /** The text depends on the kind alone, because it can appear on a lock screen. */
 const buildNotification = (notice, t) => ({
@@ -28,8 +17,8 @@ const buildNotification = (notice, t) => ({
  *
  * `getRecords` is called after the fetch. It returns null if the account has signed out in the meantime.
  */
-export async function deliverNotices({ http, services: { push, clock }, installId, platform, getRecords }) {
-  const notices = await fetchWithRegistration(http, installId, platform);
+export async function deliverNotices({ http, services: { push, clock }, installId, getRecords }) {
+  const notices = await fetchUndeliveredNotices(http, installId);
   if (notices.length === 0) return;
   const permission = await push.permission();
   const records = await getRecords();

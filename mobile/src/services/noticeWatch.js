@@ -1,3 +1,4 @@
+import { putPushToken } from '../api/notices.js';
 import { NOTICES_KEY } from '../store/noticeCache.js';
 import { deliverNotices } from './noticeDelivery.js';
 import { oneAtATime } from './turns.js';
@@ -7,15 +8,23 @@ import { oneAtATime } from './turns.js';
  * 'notices:changed' event. Returns a function that stops watching.
  */
 export function watchNotices({ services, device, queryClient, reportFault }, account, platform) {
-  const deliverSerially = oneAtATime(() =>
-    deliverNotices({
-      http: account.http,
-      services,
-      installId: device.getState().installId,
-      platform,
-      getRecords: () => (account.getToken() ? account.records.getState() : null),
-    }),
-  );
+  const { http } = account;
+  const { installId } = device.getState();
+  const getRecords = () => (account.getToken() ? account.records.getState() : null);
+  let registeredSessionToken = null;
+
+  /** The server binds an install to one session, and `account` gets a new session when an expired one is replaced. */
+  async function registerInstall() {
+    const sessionToken = account.getToken();
+    if (sessionToken === registeredSessionToken) return;
+    await putPushToken(http, installId, platform);
+    registeredSessionToken = sessionToken;
+  }
+
+  const deliverSerially = oneAtATime(async () => {
+    await registerInstall();
+    await deliverNotices({ http, services, installId, getRecords });
+  });
 
   function startDelivery() {
     if (account.getToken()) deliverSerially().catch(reportFault);

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addNoticeRoutes, getShownNotifications } from '../support/noticeRoutes.js';
 import { renderApp } from '../support/renderApp.js';
-import { createTestDevice, inDays } from '../support/testDevice.js';
+import { submitSignIn } from '../support/submitSignIn.js';
+import { createTestDevice, inDays, USER_EMAIL } from '../support/testDevice.js';
 
 async function openNotices() {
   const device = createTestDevice({ user: { dueDate: inDays(50) } });
@@ -11,6 +12,27 @@ async function openNotices() {
   await screen.findByText(t('notices.emptyTitle'));
   return { device, addNotice, t };
 }
+
+test('registers the install before it fetches undelivered notices', async () => {
+  const device = createTestDevice({ user: { dueDate: inDays(50) } });
+  addNoticeRoutes(device);
+  device.server.delayNext('PUT /push-tokens/:token');
+
+  await renderApp(device);
+
+  await waitFor(() => expect(device.server.getRequests('PUT /push-tokens/:token')).toHaveLength(1));
+  expect(device.server.getRequests('GET /push-tokens/:token/notices')).toEqual([]);
+});
+
+test('registers the install again for a new session', async () => {
+  const { device, t } = await openNotices();
+  device.accounts.expireTokens();
+  device.setOnline(true);
+
+  await submitSignIn(USER_EMAIL, t);
+
+  await waitFor(() => expect(device.server.getRequests('PUT /push-tokens/:token')).toHaveLength(2));
+});
 
 test('counts two answers on the Club tab and shows them as one notification', async () => {
   const { device, addNotice } = await openNotices();
