@@ -4,11 +4,12 @@ import { useTheme } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useCore } from '../context/CoreContext.js';
 import { useDevice, useSessionExpired } from '../hooks/useAccount.js';
-import { linking, stateFor } from './linking.js';
+import { stateFor } from './linking.js';
 import MainNavigator from './MainNavigator.js';
 import { ROUTES } from './routes/index.js';
 import { FIRST_RUN_ROUTES, STEP_ROUTES } from './routes/onboarding.js';
 import StackNavigator from './StackNavigator.js';
+import { useDeferredLinking } from './useDeferredLinking.js';
 
 const ONBOARDING_ROUTES = [...FIRST_RUN_ROUTES, ...STEP_ROUTES];
 const MAIN_ROUTES = [{ name: 'Main', screen: () => MainNavigator }, ...ROUTES, ...STEP_ROUTES];
@@ -21,6 +22,7 @@ export default function AppNavigator() {
   const switchCount = useStore(session, (state) => state.switchCount);
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const linking = useDeferredLinking(navigation, isOnboarded);
 
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } }),
