@@ -29,10 +29,26 @@ async function getRating(room) {
 }
 
 test('removes the duplicate', async () => {
-  const { mergeRoom, target, duplicate } = await createRoomPair();
+  const { editor, mergeRoom, target, duplicate } = await createRoomPair();
   await mergeRoom(duplicate, target);
 
-  assert.equal((await guest.get(`/rooms/${duplicate.id}`)).status, 404);
+  assert.equal((await editor.get(`/console/rooms/${duplicate.id}`)).status, 404);
+});
+
+test("returns the target for the duplicate's id", async () => {
+  const { mergeRoom, target, duplicate, user } = await createRoomPair();
+  await postReview(user, duplicate, 4);
+  await mergeRoom(duplicate, target);
+
+  assert.deepEqual(await fetchRoom(user, duplicate.id), await fetchRoom(user, target.id));
+});
+
+test("returns the target's reviews for the duplicate's id", async () => {
+  const { mergeRoom, target, duplicate, user } = await createRoomPair();
+  await postReview(user, target, 4);
+  await mergeRoom(duplicate, target);
+
+  assert.equal((await guest.must.get(`/rooms/${duplicate.id}/reviews`)).items.length, 1);
 });
 
 test('moves reviews and recomputes the rating', async () => {

@@ -27,7 +27,10 @@ export function useRoomSearch(search, options) {
   return useShared([...ROOM_LISTS_KEY, search], loadRooms, { enabled: search !== null, meta, ...options });
 }
 
-/** Queries `{ room, clockOffsetMs }`. Until it loads, and offline, `data` comes from a cached list. */
+/**
+ * Queries `{ room, clockOffsetMs }`. Until it loads, and offline, `data` comes from a cached list. When `roomId` was
+ * merged into another room, `room` is that room.
+ */
 export function useRoom(roomId) {
   const { clock } = useServices();
   const { cache } = useAccount();
@@ -39,7 +42,7 @@ export function useRoom(roomId) {
 
   // Signing in switches caches. The guest's data keeps the screen mounted, so the interrupted action continues.
   const keepGuestData = (previousData, previousQuery) =>
-    previousQuery?.queryKey[0] === GUEST && previousData?.room.id === roomId ? previousData : undefined;
+    previousQuery?.queryKey[0] === GUEST && previousQuery.queryKey.at(-1) === roomId ? previousData : undefined;
 
   const { data, error, refetch } = useShared([...ROOM_DETAILS_KEY, roomId], loadRoom, {
     placeholderData: keepGuestData,

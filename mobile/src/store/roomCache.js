@@ -1,6 +1,7 @@
 import { getLatestReport } from '@botam/domain';
 
-// The data under ROOM_LISTS_KEY is `{ items }`, and under ROOM_DETAILS_KEY `{ room }`.
+// The data under ROOM_LISTS_KEY is `{ items }`, and under ROOM_DETAILS_KEY `{ room }`. A detail's key ends with the
+// requested id, which differs from `room.id` after a merge.
 export const ROOMS_KEY = ['rooms'];
 export const ROOM_LISTS_KEY = [...ROOMS_KEY, 'lists'];
 export const ROOM_DETAILS_KEY = [...ROOMS_KEY, 'details'];
@@ -11,8 +12,10 @@ const mergeReport = (room, report) => ({ ...room, lastReport: getLatestReport(ro
 /** Applies a `room:status` event to every cached list and detail. */
 export function applyStatusEvent(cache, { roomId, value, at }) {
   const updateRoom = (room) => (room.id === roomId ? mergeReport(room, { value, at }) : room);
-  cache.patch([...ROOM_DETAILS_KEY, roomId], (data) => ({ ...data, room: updateRoom(data.room) }));
   // An updater that returns undefined leaves its query untouched.
+  cache.patch(ROOM_DETAILS_KEY, (data) =>
+    data.room.id === roomId ? { ...data, room: updateRoom(data.room) } : undefined,
+  );
   cache.patch(ROOM_LISTS_KEY, (data) =>
     data.items.some(({ id }) => id === roomId) ? { ...data, items: data.items.map(updateRoom) } : undefined,
   );

@@ -1,6 +1,7 @@
 import { createChecklist } from '@botam/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStageChanges } from '../../../dev/stageChanges.js';
+import { addNoticeRoutes } from '../support/noticeRoutes.js';
 import { renderApp } from '../support/renderApp.js';
 import { buildListedRoom, createRoomsDevice, pressControl, PROFILE } from '../support/rooms.js';
 import { submitSignIn } from '../support/submitSignIn.js';
@@ -24,6 +25,33 @@ test('opens offline from the cached list', async () => {
 
   expect(await screen.findByText('по звонку')).toBeOnTheScreen();
   expect(screen.getByText('Попросите ключ')).toBeOnTheScreen();
+});
+
+describe('a merged room', () => {
+  async function openMergedRoom() {
+    const [duplicate, room] = [buildListedRoom(), buildListedRoom()];
+    const device = createRoomsDevice();
+    device.server.addRoute('GET /rooms/:id', () => ({
+      room: { photos: [], ownReview: null, ownReportAt: null, ...room },
+      serverTime: device.getServerTime(),
+    }));
+    const addNotice = addNoticeRoutes(device);
+    await renderApp(device, { path: `rooms/${duplicate.id}` });
+    await screen.findByText('MEGA');
+    return { ...device, room, addNotice };
+  }
+
+  test('shows the live status of the remaining room', async () => {
+    const { sockets, clock, room } = await openMergedRoom();
+    sockets.emit(`room:${room.id}`, 'room:status', { roomId: room.id, value: 'occupied', at: clock.now() });
+    await waitFor(() => expect(screen.queryByText('Неизвестно')).toBeNull());
+  });
+
+  test("marks the remaining room's notices as read", async () => {
+    const { server, room, addNotice } = await openMergedRoom();
+    addNotice({ kind: 'room_approved', targetId: room.id });
+    await waitFor(() => expect(server.getRequests('POST /notices/read')).toHaveLength(1));
+  });
 });
 
 test("shows the time left from the server's 429", async () => {

@@ -1,15 +1,22 @@
 import { Refusal } from '@botam/domain';
 import { orNotFound } from '../http/validate.js';
-import { findMergeTarget, lockVisibleRoom } from './roomQueries.js';
+import { findMergeTarget, findVisibleRoom, lockVisibleRoom } from './roomQueries.js';
 
-/** Locks the room `id`, or the room that it was merged into, because a queued write can be older than the merge. */
-export async function lockCurrentRoom({ db, user }, id) {
-  const room = await lockVisibleRoom(db, id, user);
+/**
+ * Returns `findRoom(id)`, or else `findRoom` of the room that `id` was merged into. A link, a cached screen or a queued
+ * write can be older than the merge.
+ */
+export async function followMerge(db, id, findRoom) {
+  const room = await findRoom(id);
   if (room) return room;
 
   const target = await findMergeTarget(db, id);
-  return target ? lockVisibleRoom(db, target.id, user) : undefined;
+  return target ? findRoom(target.id) : undefined;
 }
+
+export const findCurrentRoom = ({ db, user }, id) => followMerge(db, id, (roomId) => findVisibleRoom(db, roomId, user));
+
+export const lockCurrentRoom = ({ db, user }, id) => followMerge(db, id, (roomId) => lockVisibleRoom(db, roomId, user));
 
 /** Throws unless `room` exists and has one of `statuses`. */
 export function assertRoomStatus(room, statuses) {

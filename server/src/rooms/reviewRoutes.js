@@ -4,9 +4,8 @@ import { perDay, perHour } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { deleteSourceNotices } from '../notices/writes.js';
 import { emitRoomChanged } from './events.js';
-import { lockCurrentRoom, lockWritableRoom } from './guards.js';
+import { findCurrentRoom, lockCurrentRoom, lockWritableRoom } from './guards.js';
 import { deleteReview, listOwnReviews, listRoomReviews, upsertReview } from './reviewQueries.js';
-import { findVisibleRoom } from './roomQueries.js';
 
 /** Does nothing when the user has no review of the room. */
 async function deleteOwnReview(context) {
@@ -27,9 +26,10 @@ export const reviewRoutes = [
     access: 'anyone',
     params: idParams,
     query: cursorQuery,
-    async handle({ db, user, params, query }) {
-      orNotFound(await findVisibleRoom(db, params.id, user));
-      return listRoomReviews(db, user?.id ?? null, params.id, query.cursor);
+    async handle(context) {
+      const { db, user, params, query } = context;
+      const room = orNotFound(await findCurrentRoom(context, params.id));
+      return listRoomReviews(db, user?.id ?? null, room.id, query.cursor);
     },
   },
   {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { perDay } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
 import { deleteTargetNotices } from '../notices/writes.js';
+import { followMerge } from './guards.js';
 import { deletePhotos } from './photos/photoFiles.js';
 import { listRoomPhotos } from './photos/queries.js';
 import { findOwnReview } from './reviewQueries.js';
@@ -25,6 +26,16 @@ const roomListQuery = z.union([
   z.object({ districtId }),
 ]);
 
+async function findRoomDetail(db, id, user) {
+  const [room, photos, ownReview, ownReportAt] = await Promise.all([
+    findVisibleRoom(db, id, user),
+    listRoomPhotos(db, id, user),
+    user ? findOwnReview(db, id, user.id) : null,
+    user ? findOwnReportTime(db, id, user.id) : null,
+  ]);
+  return room && { ...room, photos, ownReview: ownReview ?? null, ownReportAt };
+}
+
 export const roomRoutes = [
   {
     method: 'get',
@@ -45,13 +56,8 @@ export const roomRoutes = [
     access: 'anyone',
     params: idParams,
     async handle({ db, user, params, now }) {
-      const [room, photos, ownReview, ownReportAt] = await Promise.all([
-        findVisibleRoom(db, params.id, user),
-        listRoomPhotos(db, params.id, user),
-        user ? findOwnReview(db, params.id, user.id) : null,
-        user ? findOwnReportTime(db, params.id, user.id) : null,
-      ]);
-      return { room: { ...orNotFound(room), photos, ownReview: ownReview ?? null, ownReportAt }, serverTime: now };
+      const room = await followMerge(db, params.id, (id) => findRoomDetail(db, id, user));
+      return { room: orNotFound(room), serverTime: now };
     },
   },
   {

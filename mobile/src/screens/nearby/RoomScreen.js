@@ -9,7 +9,7 @@ import { useRoom } from '../../hooks/useRoomQueries.js';
 export default function RoomScreen({ route }) {
   const { t } = useLocale();
   const query = useRoom(route.params.id);
-  useMarkNoticesRead(route.params.id);
+  useMarkNoticesRead(query.data?.room.id ?? route.params.id);
 
   // 'invalid' is the reply to a link with a malformed id.
   const isMissing = ['not_found', 'invalid'].includes(query.error?.code);

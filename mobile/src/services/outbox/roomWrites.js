@@ -12,7 +12,7 @@ import { ROOM_DETAILS_KEY, ROOMS_KEY } from '../../store/roomCache.js';
 import { PROFILE_SUBJECT } from './recordWrites.js';
 
 const refreshRooms = (payload, { cache }) => cache.refresh(ROOMS_KEY);
-const refreshRoomDetail = ({ roomId }, { cache }) => cache.refresh([...ROOM_DETAILS_KEY, roomId]);
+const refreshRoomDetail = (payload, { cache }) => cache.refresh(ROOM_DETAILS_KEY);
 
 const getRoomSubjects = ({ roomId }) => [`room:${roomId}`];
 const getReviewSubjects = ({ roomId }) => [`review:${roomId}`];
