@@ -24,6 +24,23 @@ function listMergedSpans(schedule, weekday) {
   return merged;
 }
 
+/** Returns the minutes since Monday 00:00 in Almaty. */
+export function getMinuteOfWeek(instant) {
+  const weekday = (new Date(todayInAlmaty(instant)).getUTCDay() + 6) % 7;
+  const [hour, minute] = timeInAlmaty(instant).split(':').map(Number);
+  return weekday * MINUTES_PER_DAY + hour * 60 + minute;
+}
+
+/** Returns the open spans of one week in minutes since Monday 00:00, or none when `hours` cannot be parsed. */
+export function listWeekSpans(hours) {
+  const schedule = parseOpeningHours(hours);
+  if (!schedule) return [];
+
+  return listMergedSpans(schedule, 0)
+    .map(({ start, end }) => ({ start: Math.max(start, 0), end: Math.min(end, MINUTES_PER_WEEK) }))
+    .filter(({ start, end }) => start < end);
+}
+
 /**
  * Returns `{ isOpen, nextChange }` in Almaty time, or null when `hours` cannot be parsed. `nextChange` is the next
  * closing or opening as `{ time, weekday, minutesAway }`, or null when the state never changes.
@@ -32,9 +49,9 @@ export function getOpeningState(hours, instant) {
   const schedule = parseOpeningHours(hours);
   if (!schedule) return null;
 
-  const weekday = (new Date(todayInAlmaty(instant)).getUTCDay() + 6) % 7;
-  const [hour, minute] = timeInAlmaty(instant).split(':').map(Number);
-  const currentMinute = hour * 60 + minute;
+  const minuteOfWeek = getMinuteOfWeek(instant);
+  const weekday = Math.floor(minuteOfWeek / MINUTES_PER_DAY);
+  const currentMinute = minuteOfWeek % MINUTES_PER_DAY;
 
   const span = listMergedSpans(schedule, weekday).find(({ end }) => end > currentMinute);
   if (!span) return { isOpen: false, nextChange: null };

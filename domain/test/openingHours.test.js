@@ -10,6 +10,7 @@ import {
   hoursEditorField,
   instantInAlmaty,
   isOpenAt,
+  listWeekSpans,
   MINUTE_MS,
   MINUTES_PER_DAY,
   parseOpeningHours,
@@ -172,6 +173,14 @@ describe('properties', () => {
       fc.pre(nextChange !== null);
       const states = [-1, 0].map((offset) => isOpenAt(hours, addMinutes(instant, nextChange.minutesAway + offset)));
       assert.deepEqual(states, [isOpen, !isOpen]);
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test('listWeekSpans contains exactly the minutes at which isOpenAt is true', () => {
+    const property = fc.property(anyPeriods.map(buildHours), minuteOfWeek, (hours, minute) => {
+      const isInSpan = listWeekSpans(hours).some(({ start, end }) => start <= minute && minute < end);
+      assert.equal(isInSpan, isOpenAt(hours, addMinutes(getInstant('Mo 00:00'), minute)));
     });
     fc.assert(property, SEEDED);
   });

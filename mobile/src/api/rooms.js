@@ -2,8 +2,9 @@ import { roundPosition } from '@botam/domain';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** `search` is `{ districtId }` or `{ lat, lng }`. A position is rounded here, so no caller can send an exact one. */
-export const fetchRooms = (http, search) => http.get('/rooms', search.districtId ? search : roundPosition(search));
+/** `area` is `{ districtId }` or `{ lat, lng }`. A position is rounded here, so no caller can send an exact one. */
+export const fetchRooms = (http, { filters, ...area }) =>
+  http.get('/rooms', { ...(area.districtId ? area : roundPosition(area)), filters: filters?.join(',') });
 
 export const fetchRoom = (http, id) => http.get(`/rooms/${encodeURIComponent(id)}`);
 export const fetchOwnRooms = (http) => http.get('/me/rooms');

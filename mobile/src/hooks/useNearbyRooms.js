@@ -5,7 +5,7 @@ import { ROOM_LISTS_KEY } from '../store/roomCache.js';
 import { useAccount } from './useAccount.js';
 import { usePosition } from './usePosition.js';
 import { useProfile } from './useRecords.js';
-import { useOwnRooms, useRoomSearch } from './useRoomQueries.js';
+import { useFilteredRoomSearch, useOwnRooms, useRoomSearch } from './useRoomQueries.js';
 import { useServerNow } from './useServerNow.js';
 
 /** Returns `data`, or while it is undefined the last defined value. That is stored under a key without a position. */
@@ -27,8 +27,11 @@ function buildSearch({ position, isLocating, districtId }) {
   return districtId && !isLocating ? { districtId } : null;
 }
 
-/** Returns the rooms around the position, or without one the rooms of a district, and the user's pending rooms. */
-export function useNearbyRooms() {
+/**
+ * Returns the rooms around the position, or without one the rooms of a district, and the user's pending rooms.
+ * `filters` adds the matching rooms beyond that list's limit, and removes none.
+ */
+export function useNearbyRooms(filters) {
   const { cache } = useAccount();
   const profile = useProfile();
   const { position, errorCode, isLocating, refreshPosition } = usePosition();
@@ -36,15 +39,18 @@ export function useNearbyRooms() {
   const [selectedDistrictId, selectDistrict] = useState(null);
   const districtId = selectedDistrictId ?? profile.districtId;
 
-  const { data: fetchedData, error, refetch } = useRoomSearch(buildSearch({ position, isLocating, districtId }));
+  const search = buildSearch({ position, isLocating, districtId });
+  const { data: fetchedData, error, refetch } = useRoomSearch(search);
+  const matches = useFilteredRoomSearch(search, filters);
   const data = useLastSeenData(fetchedData);
   const now = useServerNow(data?.clockOffsetMs);
   const pendingRooms = useOwnRooms().rooms.filter(({ status }) => status === 'pending');
-  const rooms = data ? mergeRoomLists(data.items, pendingRooms) : [];
+  const rooms = data ? mergeRoomLists(mergeRoomLists(data.items, matches.rooms), pendingRooms) : [];
 
   return {
     query: { data, error, refetch },
     rooms: position ? sortRoomsByDistance(rooms, position) : rooms,
+    isLoadingMatches: matches.isLoading,
     now,
     position,
     locationErrorCode: errorCode,

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { fetchOwnRooms, fetchRoom, fetchRooms } from '../api/rooms.js';
 import { useServices } from '../context/CoreContext.js';
 import { GUEST } from '../services/account.js';
@@ -25,6 +26,19 @@ export function useRoomSearch(search, options) {
   // A key that contains a position must not reach the disk.
   const meta = { stored: Boolean(search?.districtId) };
   return useShared([...ROOM_LISTS_KEY, search], loadRooms, { enabled: search !== null, meta, ...options });
+}
+
+/**
+ * Returns the `rooms` of `search` that match `filters`, which the unfiltered list may not reach, or none without
+ * filters. While `isLoading`, they are those of the previous filters, so callers must apply `filterRooms` too.
+ */
+export function useFilteredRoomSearch(search, filters) {
+  const isEnabled = search !== null && filters.length > 0;
+  const filteredSearch = isEnabled ? { ...search, filters: [...filters].sort() } : null;
+  const { data, isPending, isPlaceholderData } = useRoomSearch(filteredSearch, { placeholderData: keepPreviousData });
+
+  if (!isEnabled) return { rooms: [], isLoading: false };
+  return { rooms: data?.items ?? [], isLoading: isPending || isPlaceholderData };
 }
 
 /**

@@ -84,6 +84,50 @@ describe('list', () => {
   });
 });
 
+describe('filters', () => {
+  const UNLISTED_ROOM = buildListedRoom({ name: 'Room 51', hours: '24/7', ...moveNorth(DOWNTOWN_ALMATY, 9000) });
+  const pressOpenNow = () => fireEvent.press(screen.getByLabelText('Открыто сейчас'));
+
+  /** Opens Nearby with one room of `hours`. The server returns UNLISTED_ROOM for the queries that satisfy `isMatch`. */
+  async function openWithUnlistedRoom(hours, isMatch = ({ filters }) => filters === 'open_now') {
+    const rooms = [buildListedRoom({ name: 'Room 1', hours })];
+    const device = await openNearby({ rooms });
+    device.server.addRoute('GET /rooms', ({ query }) => ({
+      items: isMatch(query) ? [UNLISTED_ROOM] : rooms,
+      serverTime: device.getServerTime(),
+    }));
+    return device;
+  }
+
+  test('find a room beyond the unfiltered list', async () => {
+    await openWithUnlistedRoom('off');
+    pressOpenNow();
+    await waitFor(() => expect(listRoomNames()).toEqual(['Room 51']));
+  });
+
+  test('apply to cached rooms before the server responds', async () => {
+    const { server } = await openWithUnlistedRoom('24/7');
+    server.delayNext('GET /rooms');
+    pressOpenNow();
+    expect(listRoomNames()).toEqual(['Room 1']);
+  });
+
+  test('say that nothing matches only after the server responds', async () => {
+    await openNearby({ rooms: [buildListedRoom()] });
+    pressOpenNow();
+    expect(screen.queryByText('Сбросить фильтры')).toBeNull();
+    expect(await screen.findByText('Сбросить фильтры')).toBeOnTheScreen();
+  });
+
+  test("find a room around the map's new centre", async () => {
+    await openWithUnlistedRoom('off', ({ lat, filters }) => lat === 51.13 && filters === 'open_now');
+    fireEvent.press(screen.getByText('Карта'));
+    pressOpenNow();
+    fireEvent(screen.getByTestId('map'), 'centreChange', { lat: 51.1282, lng: 71.4307 });
+    await waitFor(() => expect(getPins()).toMatchObject([{ id: UNLISTED_ROOM.id }]));
+  });
+});
+
 describe('live status', () => {
   test('ages to unknown by server time when the phone clock is 3 hours ahead', async () => {
     jest.useFakeTimers(FAKE_TIMER_OPTIONS);

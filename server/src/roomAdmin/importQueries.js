@@ -1,5 +1,6 @@
 import { DUPLICATE_RADIUS_METRES } from '@botam/domain';
 import sql from 'sql-template-tag';
+import { formatOpenMinutes } from '../rooms/openMinutes.js';
 
 // A room's `source_key` is its source, a colon and the import row's `key`, such as 'osm:node/123'.
 
@@ -37,12 +38,14 @@ export async function findNearbyRooms(db, rows) {
 }
 
 /** Inserts the rooms of `rows` as approved, and returns their count. */
-export const insertImportedRooms = (db, { source, rows, now }) =>
-  db.run(sql`
+export function insertImportedRooms(db, { source, rows, now }) {
+  const rooms = rows.map(({ key, room }) => ({ key, openMinutes: formatOpenMinutes(room.hours), ...room }));
+  return db.run(sql`
     insert into rooms (name, lat, lng, district_id, place_type, access, amenities, hours, address, directions,
-                       status, source, source_key, created_at)
+                       open_minutes, status, source, source_key, created_at)
     select name, lat, lng, "districtId", "placeType", access, amenities, hours, address, directions,
-           'approved', ${source}, ${source} || ':' || key, ${now}
-    from json_to_recordset(${JSON.stringify(rows.map(({ key, room }) => ({ key, ...room })))}) as room (
+           "openMinutes", 'approved', ${source}, ${source} || ':' || key, ${now}
+    from json_to_recordset(${JSON.stringify(rooms)}) as room (
       key text, name text, lat float8, lng float8, "districtId" text, "placeType" text, access text, amenities text[],
-      hours text, address text, directions text)`);
+      hours text, address text, directions text, "openMinutes" int4multirange)`);
+}

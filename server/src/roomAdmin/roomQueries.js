@@ -1,6 +1,7 @@
 import { foldForSearch } from '@botam/domain';
 import sql, { join } from 'sql-template-tag';
 import { selectNumberedPage } from '../db/numberedPages.js';
+import { formatOpenMinutes } from '../rooms/openMinutes.js';
 import { ROOM_COLUMNS } from '../rooms/roomQueries.js';
 
 const NEIGHBOUR_LIMIT = 5;
@@ -43,5 +44,6 @@ export const updateRoom = (db, id, room) =>
     update rooms
     set name = ${room.name}, lat = ${room.position.lat}, lng = ${room.position.lng}, district_id = ${room.districtId},
         place_type = ${room.placeType}, access = ${room.access}, amenities = ${room.amenities}, hours = ${room.hours},
-        address = ${room.address}, directions = ${room.directions}, version = version + 1
+        address = ${room.address}, directions = ${room.directions}, open_minutes = ${formatOpenMinutes(room.hours)},
+        version = version + 1
     where id = ${id} and version = ${room.version}`);

@@ -1,4 +1,6 @@
-import sql from 'sql-template-tag';
+import { getMinuteOfWeek, MINUTES_PER_DAY } from '@botam/domain';
+import sql, { join, raw } from 'sql-template-tag';
+import { formatOpenMinutes } from './openMinutes.js';
 
 const NEAREST_ROOM_LIMIT = 50;
 const DISTRICT_ROOM_LIMIT = 100;
@@ -23,24 +25,44 @@ async function queryJsonArray(db, statement) {
   return json;
 }
 
-const selectNearestRooms = ({ lat, lng }, limit) => sql`
+/** The domain's `filterRooms` as a condition on a room aliased `r`. Its expressions are those of rooms_filter_idx. */
+function buildFilterCondition({ filters, now }) {
+  const conditions = [sql`true`];
+  const amenities = filters.filter((filter) => filter !== 'open_now');
+  if (amenities.length > 0) conditions.push(sql`array_to_tsvector(r.amenities) @@ ${amenities.join(' & ')}::tsquery`);
+  if (filters.includes('open_now')) {
+    const minuteOfWeek = getMinuteOfWeek(now);
+    const weekday = Math.floor(minuteOfWeek / MINUTES_PER_DAY);
+    conditions.push(sql`slice_weekday(r.open_minutes, ${raw(String(weekday))}) @> ${minuteOfWeek}::int`);
+  }
+  return join(conditions, ' and ');
+}
+
+const selectNearestRooms = ({ lat, lng }, limit, condition = sql`true`) => sql`
   select ${ROOM_COLUMNS} from rooms r
-  where r.status = 'approved'
+  where r.status = 'approved' and ${condition}
   order by r.earth_point <-> to_earth_point(${lat}, ${lng})
   limit ${limit}`;
 
 export const listNearestRooms = (db, position, limit) => db.all(selectNearestRooms(position, limit));
 
-export const getNearestRoomsJson = (db, position) =>
-  queryJsonArray(db, selectNearestRooms(position, NEAREST_ROOM_LIMIT));
+/** `criteria` is `{ filters, now }`, where `filters` is a subset of ROOM_FILTERS. */
+export const getNearestRoomsJson = (db, position, criteria) =>
+  queryJsonArray(db, selectNearestRooms(position, NEAREST_ROOM_LIMIT, buildFilterCondition(criteria)));
 
 /** Ordered as `districtIds`, and within a district by review count. */
-export function getDistrictRoomsJson(db, districtIds) {
+export function getDistrictRoomsJson(db, districtIds, criteria) {
+  // The two conditions are equivalent. The first selects rooms_filter_idx, and the second the index in list order.
+  const isInDistrict =
+    criteria.filters.length > 0
+      ? sql`array_to_tsvector(array[r.district_id]) @@ district.id::tsquery`
+      : sql`r.district_id = district.id`;
   const statement = sql`
     select ${ROOM_COLUMNS}
     from unnest(${districtIds}::text[]) with ordinality as district (id, rank)
     cross join lateral (
-      select * from rooms where status = 'approved' and district_id = district.id
+      select * from rooms r
+      where r.status = 'approved' and ${isInDistrict} and ${buildFilterCondition(criteria)}
       order by review_count desc, name
       limit ${DISTRICT_ROOM_LIMIT}
     ) r
@@ -76,9 +98,10 @@ export const findMergeTarget = (db, id) => db.one(sql`select merged_into as id f
 export const insertRoom = (db, room, { userId, now }) =>
   db.run(sql`
     insert into rooms (id, name, lat, lng, district_id, place_type, access, amenities, hours, address, directions,
-                       created_by, created_at)
+                       open_minutes, created_by, created_at)
     values (${room.id}, ${room.name}, ${room.lat}, ${room.lng}, ${room.districtId}, ${room.placeType}, ${room.access},
-            ${room.amenities}, ${room.hours}, ${room.address}, ${room.directions}, ${userId}, ${now})
+            ${room.amenities}, ${room.hours}, ${room.address}, ${room.directions},
+            ${formatOpenMinutes(room.hours)}, ${userId}, ${now})
     on conflict (id) do nothing`);
 
 export const updateRoomStatus = (db, id, { status, rejectionReason = null }) =>

@@ -1,4 +1,11 @@
-import { districtId, findDuplicateRoom, listCityDistrictIds, newRoomSchema, Refusal } from '@botam/domain';
+import {
+  districtId,
+  findDuplicateRoom,
+  listCityDistrictIds,
+  newRoomSchema,
+  Refusal,
+  ROOM_FILTERS,
+} from '@botam/domain';
 import * as z from 'zod';
 import { perDay } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
@@ -21,9 +28,15 @@ import { findOwnReportTime } from './statusQueries.js';
 
 const createDegreesParam = (max) => z.string().trim().min(1).pipe(z.coerce.number().min(-max).max(max));
 
+const filters = z
+  .string()
+  .transform((text) => text.split(',').filter(Boolean))
+  .pipe(z.array(z.enum(ROOM_FILTERS)).max(ROOM_FILTERS.length))
+  .default([]);
+
 const roomListQuery = z.union([
-  z.object({ lat: createDegreesParam(90), lng: createDegreesParam(180) }),
-  z.object({ districtId }),
+  z.object({ lat: createDegreesParam(90), lng: createDegreesParam(180), filters }),
+  z.object({ districtId, filters }),
 ]);
 
 async function findRoomDetail(db, id, user) {
@@ -43,9 +56,10 @@ export const roomRoutes = [
     access: 'public',
     query: roomListQuery,
     async handle({ db, query, now }) {
+      const criteria = { filters: query.filters, now };
       const itemsJson = query.districtId
-        ? await getDistrictRoomsJson(db, listCityDistrictIds(query.districtId))
-        : await getNearestRoomsJson(db, query);
+        ? await getDistrictRoomsJson(db, listCityDistrictIds(query.districtId), criteria)
+        : await getNearestRoomsJson(db, query, criteria);
       const json = `{"items":${itemsJson},"serverTime":"${now.toISOString()}"}`;
       return (response) => response.set('Cache-Control', 'no-store').type('json').send(json);
     },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ROOM_STATUS_STYLES } from '../../constants/rooms.js';
 import { GUTTER } from '../../constants/theme.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useRoomSearch } from '../../hooks/useRoomQueries.js';
+import { useFilteredRoomSearch, useRoomSearch } from '../../hooks/useRoomQueries.js';
 import { ROOM_LISTS_KEY } from '../../store/roomCache.js';
 import FloatingButton from '../FloatingButton.js';
 import IconButton from '../IconButton.js';
@@ -28,7 +28,9 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
   const [selectedRoomId, setSelectedRoomId] = useState(null);
 
   const areaQuery = useRoomSearch(centre, { placeholderData: keepPreviousData });
-  const knownRooms = mergeRoomLists(nearby.rooms, areaQuery.data?.items ?? []);
+  const areaMatches = useFilteredRoomSearch(centre, filters);
+  const isLoading = !nearby.query.data || nearby.isLoadingMatches || areaMatches.isLoading;
+  const knownRooms = mergeRoomLists(nearby.rooms, mergeRoomLists(areaQuery.data?.items ?? [], areaMatches.rooms));
   const matchingRooms = filterRooms(knownRooms, filters, now);
   const rooms = sortRoomsByDistance(matchingRooms, centre ?? camera.centre).slice(0, MAX_PIN_COUNT);
   const selectedRoom = knownRooms.find(({ id }) => id === selectedRoomId);
@@ -60,7 +62,7 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
         notes={
           <>
             <SyncNote />
-            {nearby.query.data && rooms.length === 0 && (
+            {!isLoading && rooms.length === 0 && (
               <Note text={t(knownRooms.length > 0 ? 'nearby.noMatches' : 'nearby.emptyTitle')} />
             )}
           </>

@@ -5,6 +5,7 @@ import Steppe from '../art/Steppe.js';
 import List from '../List.js';
 import Placeholder from '../Placeholder.js';
 import QueryState from '../QueryState.js';
+import Spinner from '../Spinner.js';
 import SyncNote from '../SyncNote.js';
 import DistrictBar from './DistrictBar.js';
 import OsmCredit from './OsmCredit.js';
@@ -34,6 +35,7 @@ export default function RoomList({ nearby, filters, addAction, onClearFilters, o
   }
 
   function renderEmptyState() {
+    if (nearby.isLoadingMatches) return <Spinner />;
     if (nearby.rooms.length > 0) {
       const action = { kind: 'tonal', label: t('nearby.clearFilters'), onPress: onClearFilters };
       return <Placeholder icon="filter-remove-outline" title={t('nearby.noMatches')} action={action} />;

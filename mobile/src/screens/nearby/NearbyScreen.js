@@ -20,10 +20,10 @@ const VIEWS = ['map', 'list'];
 export default function NearbyScreen({ navigation }) {
   const { t } = useLocale();
   const { RoomMap } = useServices();
-  const nearby = useNearbyRooms();
   const hasDraft = useHasRoomDraft();
   const [view, setView] = useState('list');
   const [filters, setFilters] = useState([]);
+  const nearby = useNearbyRooms(filters);
 
   const handleAddRoom = useGate(['account'], () => navigation.navigate('AddRoom'));
   const viewProps = {
