@@ -8,7 +8,7 @@ export const CODE_TRIES = 5;
 export const RESEND_SECONDS = 30;
 
 /** The edition of the terms and the privacy policy. Raise it when either changes. */
-export const CONSENT_VERSION = 1;
+export const CONSENT_VERSION = 2;
 
 export const ROLES = ['mother', 'moderator', 'editor'];
 

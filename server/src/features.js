@@ -25,7 +25,9 @@ import { rooms } from './rooms/index.js';
  *     the real author, or null for a deleted account. The parent is an answer's question, or a review's or photo's room;
  *   - `setHidden(context, id, hidden)`: runs in a write, only when the value changes. It updates counts and ratings,
  *     deletes the notices that the target caused, and emits socket events. The caller notifies the author;
- *   - `readImage(context, id)`, for 'photo' only: the JPEG as a Buffer even when hidden, or undefined.
+ *   - `readImage(context, id)`, for 'photo' only: the JPEG as a Buffer even when hidden, or undefined;
+ *   - `onReportsExpired(context, id)`, optionally: runs in the clean-up's transaction. A hidden target can no longer be
+ *     restored.
  *   Deleting a target needs no call: reports on a post that `describe` omits leave the queue and are deleted hourly.
  */
 export const FEATURES = [health, auth, profile, content, rooms, club, moderation, notices, editorsConsole, roomAdmin];

@@ -7,16 +7,6 @@ export const insertLogEntry = (db, { action, moderatorId = null, userId, target 
     values (${action}, ${moderatorId}, ${userId}, ${target.type ?? null}, ${target.id ?? null},
             ${target.textHash ?? null}, ${reason}, ${now})`);
 
-/** Whether a moderator has restored the target, or dismissed its reports, while it had its current text. */
-export async function isTextApproved(db, { type, id, textHash }) {
-  const { exists } = await db.one(sql`
-    select exists (
-      select from moderation_log
-      where target_type = ${type} and target_id = ${id} and text_hash = ${textHash}
-        and action in ('restore', 'dismiss'))`);
-  return exists;
-}
-
 const selectUser = (idColumn) =>
   sql`(select json_build_object('displayName', display_name) from users where id = ${idColumn})`;
 

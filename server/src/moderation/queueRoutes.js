@@ -2,6 +2,7 @@ import { decisionSchema, listAllowedDecisions, POST_TYPES, Refusal, uuid } from 
 import * as z from 'zod';
 import { cursorQuery } from '../db/cursorPages.js';
 import { idParams, orNotFound } from '../http/validate.js';
+import { insertApprovedText } from './approvedTextQueries.js';
 import { emitModerationChanged } from './channel.js';
 import { insertLogEntry, listLogEntries } from './logQueries.js';
 import { findQueueItem, readQueue } from './queue.js';
@@ -20,6 +21,7 @@ async function applyDecision(context) {
 
   if (action === 'hide' && !target.hidden) await hideTarget(context, target);
   if (action === 'restore') await restoreTarget(context, target);
+  if (action !== 'hide') await insertApprovedText(db, target);
   await resolveReports(db, { target, state: action === 'hide' ? 'actioned' : 'dismissed', moderatorId: user.id, now });
   await insertLogEntry(db, { action, moderatorId: user.id, userId: target.authorId, target, now });
   emitModerationChanged(context);

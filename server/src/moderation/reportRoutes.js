@@ -1,8 +1,9 @@
 import { AUTO_HIDE_REPORTER_COUNT, MAX_REPORTS_PER_DAY, Refusal, reportSchema } from '@botam/domain';
 import { perDay } from '../http/rateLimit.js';
 import { orNotFound } from '../http/validate.js';
+import { isTextApproved } from './approvedTextQueries.js';
 import { emitModerationChanged } from './channel.js';
-import { insertLogEntry, isTextApproved } from './logQueries.js';
+import { insertLogEntry } from './logQueries.js';
 import { countOpenReporters, upsertPostReport, upsertRoomReport } from './reportQueries.js';
 import { getTargetHooks, hideTarget, lockTarget } from './targets.js';
 

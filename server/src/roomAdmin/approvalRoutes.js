@@ -6,12 +6,12 @@ import { lockVisibleRoom, updateRoomStatus } from '../rooms/roomQueries.js';
 
 /** Moves the room from one of `fromStatuses` to `status` and notifies its author. Repeating a decision does nothing. */
 async function decideRoom(context, { fromStatuses, status, rejectionReason }) {
-  const { db, user, params } = context;
+  const { db, user, params, now } = context;
   const room = orNotFound(await lockVisibleRoom(db, params.id, user));
   if (room.status === status) return;
   if (!fromStatuses.includes(room.status)) throw new Refusal('room_not_pending');
 
-  await updateRoomStatus(db, params.id, { status, rejectionReason });
+  await updateRoomStatus(db, params.id, { status, rejectionReason, rejectedAt: status === 'rejected' ? now : null });
   await deleteTargetNotices(context, params.id);
   await createNotice(context, { userId: room.authorId, kind: `room_${status}`, targetId: params.id });
   emitRoomChanged(context, params.id);

@@ -2,6 +2,7 @@ import { deleteUserRoomData } from './accountDeletion.js';
 import { photoRoutes } from './photos/routes.js';
 import { reportTargets } from './reportTargets.js';
 import { reviewRoutes } from './reviewRoutes.js';
+import { deleteExpiredRooms } from './roomDeletion.js';
 import { roomRoutes } from './roomRoutes.js';
 import { deleteOldStatusReports } from './statusQueries.js';
 import { statusRoutes } from './statusRoutes.js';
@@ -13,5 +14,8 @@ export const rooms = {
   channels: { room: () => true },
   reportTargets,
   onAccountDelete: deleteUserRoomData,
-  cleanUp: ({ db, now }) => deleteOldStatusReports(db, now),
+  async cleanUp(context) {
+    await deleteOldStatusReports(context.db, context.now);
+    await deleteExpiredRooms(context);
+  },
 };

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { emitRoomChanged } from './events.js';
 import { lockCurrentRoom } from './guards.js';
-import { getPhotoFileName } from './photos/photoFiles.js';
+import { deletePhotos, getPhotoFileName } from './photos/photoFiles.js';
 import { findVisiblePhoto } from './photos/queries.js';
 import { isRoomVisibleTo } from './roomQueries.js';
 
@@ -46,5 +46,6 @@ export const reportTargets = {
       const photo = await db.one(sql`select id from photos where id = ${id}`);
       return photo ? photos.read(getPhotoFileName(id, 'full')) : undefined;
     },
+    onReportsExpired: (context, id) => deletePhotos(context, { id, onlyHidden: true }),
   },
 };

@@ -104,10 +104,15 @@ export const insertRoom = (db, room, { userId, now }) =>
             ${formatOpenMinutes(room.hours)}, ${userId}, ${now})
     on conflict (id) do nothing`);
 
-export const updateRoomStatus = (db, id, { status, rejectionReason = null }) =>
-  db.run(sql`update rooms set status = ${status}, rejection_reason = ${rejectionReason} where id = ${id}`);
+export const updateRoomStatus = (db, id, { status, rejectionReason = null, rejectedAt = null }) =>
+  db.run(sql`
+    update rooms set status = ${status}, rejection_reason = ${rejectionReason}, rejected_at = ${rejectedAt}
+    where id = ${id}`);
 
 export const deleteRoom = (db, id) => db.run(sql`delete from rooms where id = ${id}`);
 
 export const lockUnpublishedRooms = (db, userId) =>
   db.all(sql`select id from rooms where created_by = ${userId} and status in ('pending', 'rejected') for update`);
+
+export const lockRoomsRejectedBefore = (db, cutoff) =>
+  db.all(sql`select id from rooms where status = 'rejected' and rejected_at < ${cutoff} for update`);

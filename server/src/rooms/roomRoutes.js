@@ -9,13 +9,11 @@ import {
 import * as z from 'zod';
 import { perDay } from '../http/rateLimit.js';
 import { idParams, orNotFound } from '../http/validate.js';
-import { deleteTargetNotices } from '../notices/writes.js';
 import { followMerge } from './guards.js';
-import { deletePhotos } from './photos/photoFiles.js';
 import { listRoomPhotos } from './photos/queries.js';
 import { findOwnReview } from './reviewQueries.js';
+import { deleteRoomWithPhotos } from './roomDeletion.js';
 import {
-  deleteRoom,
   findVisibleRoom,
   getDistrictRoomsJson,
   getNearestRoomsJson,
@@ -109,9 +107,7 @@ export const roomRoutes = [
       if (authorId !== user.id) throw new Refusal('forbidden');
       if (status !== 'pending' && status !== 'rejected') throw new Refusal('room_not_pending');
 
-      await deletePhotos(context, { roomId: params.id });
-      await deleteTargetNotices(context, params.id);
-      await deleteRoom(db, params.id);
+      await deleteRoomWithPhotos(context, params.id);
     },
   },
 ];

@@ -16,8 +16,8 @@ export async function savePhotoFiles({ photos, afterRollback }, id, images) {
 }
 
 /**
- * Deletes, within the current write, the photos that match every given field of `{ id, roomId, userId }`. At least
- * one is required. Their files are removed after the commit.
+ * Deletes, within the current write, the photos that match every given field of `{ id, roomId, userId, onlyHidden }`.
+ * At least one is required. Their files are removed after the commit.
  */
 export async function deletePhotos(context, filter) {
   const rows = await deletePhotoRows(context.db, filter);

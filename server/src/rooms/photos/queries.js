@@ -26,10 +26,11 @@ export async function countUserPhotos(db, roomId, userId) {
 export const insertPhoto = (db, { id, roomId, userId, now }) =>
   db.run(sql`insert into photos (id, room_id, user_id, created_at) values (${id}, ${roomId}, ${userId}, ${now})`);
 
-export function deletePhotoRows(db, { id, roomId, userId }) {
+export function deletePhotoRows(db, { id, roomId, userId, onlyHidden }) {
   const conditions = [];
   if (id) conditions.push(sql`id = ${id}`);
   if (roomId) conditions.push(sql`room_id = ${roomId}`);
   if (userId) conditions.push(sql`user_id = ${userId}`);
+  if (onlyHidden) conditions.push(sql`hidden`);
   return db.all(sql`delete from photos where ${join(conditions, ' and ')} returning id, room_id as "roomId"`);
 }
