@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { mergeRoomLists } from '@botam/domain';
 import { fetchOwnRooms, fetchRoom, fetchRooms } from '../api/rooms.js';
 import { useServices } from '../context/CoreContext.js';
 import { GUEST } from '../services/account.js';
@@ -30,15 +30,17 @@ export function useRoomSearch(search, options) {
 
 /**
  * Returns the `rooms` of `search` that match `filters`, which the unfiltered list may not reach, or none without
- * filters. While `isLoading`, they are those of the previous filters, so callers must apply `filterRooms` too.
+ * filters. While `isLoading`, and offline, they are all cached rooms of `search`, so callers must apply `filterRooms`.
  */
 export function useFilteredRoomSearch(search, filters) {
+  const { cache } = useAccount();
   const isEnabled = search !== null && filters.length > 0;
   const filteredSearch = isEnabled ? { ...search, filters: [...filters].sort() } : null;
-  const { data, isPending, isPlaceholderData } = useRoomSearch(filteredSearch, { placeholderData: keepPreviousData });
-
+  const { data, isPending } = useRoomSearch(filteredSearch);
   if (!isEnabled) return { rooms: [], isLoading: false };
-  return { rooms: data?.items ?? [], isLoading: isPending || isPlaceholderData };
+
+  const lists = data ? [data] : cache.peek([...ROOM_LISTS_KEY, search]);
+  return { rooms: lists.map(({ items }) => items).reduce(mergeRoomLists, []), isLoading: isPending };
 }
 
 /**

@@ -85,7 +85,12 @@ describe('list', () => {
 });
 
 describe('filters', () => {
-  const UNLISTED_ROOM = buildListedRoom({ name: 'Room 51', hours: '24/7', ...moveNorth(DOWNTOWN_ALMATY, 9000) });
+  const UNLISTED_ROOM = buildListedRoom({
+    name: 'Room 51',
+    hours: '24/7',
+    amenities: ['feeding_chair'],
+    ...moveNorth(DOWNTOWN_ALMATY, 9000),
+  });
   const pressOpenNow = () => fireEvent.press(screen.getByLabelText('Открыто сейчас'));
 
   /** Opens Nearby with one room of `hours`. The server returns UNLISTED_ROOM for the queries that satisfy `isMatch`. */
@@ -110,6 +115,16 @@ describe('filters', () => {
     server.delayNext('GET /rooms');
     pressOpenNow();
     expect(listRoomNames()).toEqual(['Room 1']);
+  });
+
+  test('apply offline to the rooms that other filters have loaded', async () => {
+    const { setOnline } = await openWithUnlistedRoom('off');
+    pressOpenNow();
+    await screen.findByText('Room 51');
+    setOnline(false);
+    pressOpenNow();
+    await act(async () => fireEvent.press(screen.getByLabelText('Кресло')));
+    expect(listRoomNames()).toEqual(['Room 51']);
   });
 
   test('say that nothing matches only after the server responds', async () => {
