@@ -2,7 +2,7 @@ import { portableServices } from '@botam/mobile/platform/portable.js';
 import { config } from '@botam/mobile/src/config/index.js';
 import { v4 as newId } from 'uuid';
 import { documents, location, network } from './standIns/browser.js';
-import DatePicker from './standIns/DatePicker.js';
+import { DatePicker } from './standIns/DatePicker.js';
 import { createLocalPush } from './standIns/localPush.js';
 import PullToRefresh from './standIns/PullToRefresh.js';
 import { roomServices } from './standIns/rooms/index.js';
@@ -24,7 +24,7 @@ export const services = {
   documents,
   push: createLocalPush({ clock, memory: window.localStorage, answer: overrides.pushAnswer }),
   crashReports: { record: (error) => console.error('Crash report:', error) },
-  DatePicker,
+  DatePicker: (props) => <DatePicker {...props} />,
   RefreshControl: PullToRefresh,
 };
 

@@ -51,4 +51,4 @@ function IosDatePicker({ title, value, onPick, onDismiss, ...range }) {
   );
 }
 
-export default Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+export const DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { RefreshControl } from 'react-native';
 import { config } from '../src/config/index.js';
 import { crashReports } from './crashlytics.js';
-import DatePicker from './DatePicker.js';
+import { DatePicker } from './DatePicker.js';
 import { documents } from './documents.js';
 import { location } from './location.js';
 import { createNetwork } from './network.js';
@@ -23,6 +23,7 @@ export const services = {
   documents,
   push,
   crashReports,
-  DatePicker,
+  // With a named import inside a wrapper, the picker's modules run at its first render instead of before Today.
+  DatePicker: (props) => <DatePicker {...props} />,
   RefreshControl,
 };

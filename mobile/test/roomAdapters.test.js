@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { ThemeProvider } from 'react-native-paper';
-import GoogleRoomMap from '../platform/rooms/GoogleRoomMap.js';
+import { GoogleRoomMap } from '../platform/rooms/GoogleRoomMap.js';
 import { roomServices } from '../platform/rooms/index.js';
 import { DARK_MAP_STYLE } from '../platform/rooms/mapStyles.js';
 import { THEME } from '../src/constants/theme.js';

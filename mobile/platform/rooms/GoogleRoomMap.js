@@ -14,7 +14,7 @@ const toRegion = ({ centre, spanDegrees }) => ({
 });
 
 /** Markers are the SDK's plain pins: a few dozen markers with custom views drop the frame rate on Android. */
-export default function GoogleRoomMap({ camera, pins, userPosition, onPinPress, onPress, onCentreChange, onLoad }) {
+export function GoogleRoomMap({ camera, pins, userPosition, onPinPress, onPress, onCentreChange, onLoad }) {
   const { dark } = useTheme();
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);

@@ -1,5 +1,10 @@
 import { Refusal } from '@botam/domain';
-import * as ImagePicker from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 // With quality 1 the picker skips its own full-size re-encoding. The photo is shrunk afterwards.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -9,10 +14,10 @@ const listUris = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
 export const photoPicker = {
   async takePhoto() {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new Refusal('camera_denied');
     try {
-      return listUris(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+      return listUris(await launchCameraAsync(PICKER_OPTIONS));
     } catch (error) {
       // Before Android 10, launchCameraAsync also requests the storage permission.
       throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new Refusal('camera_denied') : error;
@@ -22,8 +27,8 @@ export const photoPicker = {
   /** The system photo picker needs no permission. Its fallback on older Android versions ignores `selectionLimit`. */
   async selectPhotos(maxCount) {
     const options = { ...PICKER_OPTIONS, allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
-    return listUris(await ImagePicker.launchImageLibraryAsync(options));
+    return listUris(await launchImageLibraryAsync(options));
   },
 
-  recoverPhotos: async () => listUris(await ImagePicker.getPendingResultAsync()),
+  recoverPhotos: async () => listUris(await getPendingResultAsync()),
 };

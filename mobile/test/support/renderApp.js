@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
-import DatePicker from '../../../dev/app/standIns/DatePicker.js';
+import { DatePicker } from '../../../dev/app/standIns/DatePicker.js';
 import App from '../../App.js';
 import { createI18n } from '../../src/i18n/createI18n.js';
 

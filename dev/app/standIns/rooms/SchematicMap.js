@@ -14,7 +14,7 @@ const ZOOM_LABELS = { ru: { in: 'Приблизить', out: 'Отдалить' 
 const SURFACE_STYLE = { position: 'absolute', inset: 0, cursor: 'grab', touchAction: 'none', userSelect: 'none' };
 
 /** The browser's `RoomMap`: true relative positions on a drawn backdrop, without tiles. */
-export default function SchematicMap({ camera, pins, userPosition, onPinPress, onPress, onCentreChange, onLoad }) {
+export function SchematicMap({ camera, pins, userPosition, onPinPress, onPress, onCentreChange, onLoad }) {
   const zoomLabels = ZOOM_LABELS[useLocale().language];
   const [size, setSize] = useState(null);
   const [viewport, setViewport] = useState(camera);

@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Svg } from 'react-native-svg';
 
 const BODY = 'M28 140C28 118 34 103 47 103S60 119 66 119S71 100 84 100S98 124 106 124H132L106 172H54Q28 170 28 140Z';
 const NECK = 'M106 76C110 94 115 124 106 124L104 172C140 172 154 140 147 84Z';

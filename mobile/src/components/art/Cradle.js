@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect, Svg } from 'react-native-svg';
 
 const ARCHES = 'M22 136V56C22 20 56 20 56 56V136M144 136V56C144 20 178 20 178 56V136';
 const ROCKERS = 'M10 132Q39 153 68 132M132 132Q161 153 190 132';

@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect, Svg } from 'react-native-svg';
 
 const BOOTIE = 'M10 36H48V66C52 76 84 72 84 98V104H8Q5 84 10 66Z';
 const HORNS = 'M58 97v-4c0-8-11-8-11-2c0 4 5 4 5 1m6 1c0-8 11-8 11-2c0 4-5 4-5 1';

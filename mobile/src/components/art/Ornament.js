@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Svg } from 'react-native-svg';
 
 const HORN = 'M0 30C0 14 7 6 17 6C31 6 32 25 20 25C12 25 12 15 19 15';
 const SHOOT = 'M0 30Q4 33 22 33C40 33 38 14 50 14C60 14 60 27 52 27C48 27 47 22 51 21';

@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 
 const GROUND = 'M6 134C20 108 50 106 84 116C130 100 176 106 194 134C198 152 2 152 6 134Z';
 const CLOUD = 'M24 52a9 9 0 0 1 1-18a14 14 0 0 1 26-4a11 11 0 0 1 5 22Z';

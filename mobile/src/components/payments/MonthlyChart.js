@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import { G, Rect, Svg, Text } from 'react-native-svg';
 import { FONT } from '../../constants/theme.js';
 import { useLocale } from '../../hooks/useLocale.js';
 
