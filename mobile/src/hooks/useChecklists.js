@@ -2,16 +2,16 @@ import { listChecklists, purgeDeletedEntries, restoreEntry, softDeleteEntry } fr
 import { useEffect, useMemo } from 'react';
 import { UNDO_MS } from '../components/Toast.js';
 import { useFeedback } from '../context/FeedbackContext.js';
-import { useDevice } from './useAccount.js';
-import { useChange, useRecords } from './useRecords.js';
+import { useAccount, useDevice } from './useAccount.js';
+import { useChange, useDeferredRecords } from './useRecords.js';
 import { useStage } from './useStage.js';
 
 const PURGE_DELAY_MS = UNDO_MS + 2000;
 
-/** Returns the result of `listChecklists`, or no checklists after an ended pregnancy. */
+/** Returns the result of `listChecklists`, or no checklists after an ended pregnancy. Updates are deferred. */
 export function useChecklists() {
-  const checklists = useRecords('checklists');
-  const checklistItems = useRecords('checklistItems');
+  const checklists = useDeferredRecords('checklists');
+  const checklistItems = useDeferredRecords('checklistItems');
   const isHidden = useStage().kind === 'ended';
   return useMemo(
     () => (isHidden ? [] : listChecklists({ checklists, checklistItems })),
@@ -34,14 +34,27 @@ export function useDeleteEntry() {
 /** Removes the checklists and items that this phone soft-deleted, once their Undo has expired. */
 export function usePurgeDeletedEntries() {
   const change = useChange();
-  const checklists = useRecords('checklists');
-  const checklistItems = useRecords('checklistItems');
+  const { records } = useAccount();
   const installId = useDevice((device) => device.installId);
 
   useEffect(() => {
-    const removals = purgeDeletedEntries({ checklists, checklistItems }, installId);
-    if (removals.length === 0) return undefined;
-    const timer = setTimeout(() => change(removals), PURGE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [checklists, checklistItems, installId, change]);
+    let timer;
+
+    function purgeEntries() {
+      const removals = purgeDeletedEntries(records.getState(), installId);
+      if (removals.length > 0) change(removals);
+    }
+
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(purgeEntries, PURGE_DELAY_MS);
+    }
+
+    restartTimer();
+    const unsubscribe = records.subscribe(restartTimer);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [records, installId, change]);
 }

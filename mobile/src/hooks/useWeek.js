@@ -4,22 +4,26 @@ import { useChange, useRecords } from './useRecords.js';
 import { useStage } from './useStage.js';
 import { useToday } from './useToday.js';
 
-/** The card of a week as it is for her: with the text that fits her baby, and her tick. */
+/** Returns the `card` of `week`, and the `babyText` that fits the baby's corrected age. */
 export function useWeek(week) {
   const stage = useStage();
-  const today = useToday();
   const cards = useLibrary('cards');
   const articles = useLibrary('articles');
-  const ticks = useRecords('ticks');
-  const change = useChange();
 
-  const cardOf = (key) => cards.find((card) => card.key === key);
+  const findCard = (key) => cards.find((card) => card.key === key);
   const babyWeek = babyTextWeek(stage, week);
 
   return {
-    card: cardOf(week),
-    babyText: babyWeek ? cardOf(babyWeek)?.baby : articles.find(({ section }) => section === 'born_early')?.body,
-    done: tickId(stage.pregnancy?.id, week) in ticks,
-    setDone: (done) => change(setActionDone(stage.pregnancy.id, week, done, today)),
+    card: findCard(week),
+    babyText: babyWeek ? findCard(babyWeek)?.baby : articles.find(({ section }) => section === 'born_early')?.body,
   };
+}
+
+/** Returns `[isDone, setIsDone]` for the action of `week`. */
+export function useActionDone(week) {
+  const { pregnancy } = useStage();
+  const today = useToday();
+  const change = useChange();
+  const isDone = useRecords('ticks', (ticks) => tickId(pregnancy?.id, week) in ticks);
+  return [isDone, (value) => change(setActionDone(pregnancy.id, week, value, today))];
 }

@@ -12,6 +12,7 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { fetchSnapshot } from '../api/me.js';
 import { inTurn, oneAtATime } from '../services/turns.js';
 
@@ -33,6 +34,15 @@ function inWrites(changes) {
   return writes;
 }
 
+function assertWithinLimits(records, changes) {
+  const names = growingCollections(changes);
+  if (names.length === 0) return;
+  const next = applyChanges(records, changes);
+  if (names.some((name) => Object.keys(next[name]).length > COLLECTIONS[name].max)) {
+    throw new Refusal('too_many_records');
+  }
+}
+
 /**
  * A store of all that is hers: the server's last snapshot with her unsent writes on top. A guest has no server
  * side, so her changes fold straight into the snapshot.
@@ -44,27 +54,32 @@ export async function openRecords({ area, outbox, http, isGuest, defaults }) {
   const herWrites = () => outbox.getState().entries.filter(({ kind }) => kind === 'changes');
   const unsentChanges = () => herWrites().flatMap(({ state, payload }) => (state === 'failed' ? [] : payload.changes));
 
-  const store = createStore(() => applyChanges(snapshot, unsentChanges()));
-  // What has not changed keeps its identity, so that a sync redraws nothing.
-  const show = () => store.setState((shown) => replaceEqualDeep(shown, applyChanges(snapshot, unsentChanges())), true);
-  outbox.subscribe(show);
+  let applied = { snapshot, changes: unsentChanges() };
+  const store = createStore(() => applyChanges(snapshot, applied.changes));
+
+  function updateStore() {
+    const changes = unsentChanges();
+    // An entry that only moves between 'waiting', 'sending' and 'sent' changes no record.
+    if (snapshot === applied.snapshot && shallow(changes, applied.changes)) return;
+    applied = { snapshot, changes };
+    // Unchanged records keep their identity, so that a sync re-renders nothing.
+    store.setState((records) => replaceEqualDeep(records, applyChanges(snapshot, changes)), true);
+  }
+  outbox.subscribe(updateStore);
 
   async function adopt(next) {
     await area.write('snapshot', next);
     snapshot = next;
     await outbox.forget(herWrites().filter(({ state, revision }) => state === 'sent' && revision <= next.revision));
-    show();
+    updateStore();
   }
 
   async function change(changes) {
     const writes = inWrites(changes);
     const checked = writes.flatMap((write) => write.changes);
-    const next = applyChanges(store.getState(), checked);
-    if (growingCollections(checked).some((name) => Object.keys(next[name]).length > COLLECTIONS[name].max)) {
-      throw new Refusal('too_many_records');
-    }
+    assertWithinLimits(store.getState(), checked);
 
-    if (isGuest) await adopt(next);
+    if (isGuest) await adopt(applyChanges(store.getState(), checked));
     else for (const write of writes) await outbox.add('changes', write);
   }
 

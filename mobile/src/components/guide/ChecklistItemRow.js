@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useChange } from '../../hooks/useRecords.js';
+import { useChange, useRecords } from '../../hooks/useRecords.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
@@ -12,18 +12,20 @@ import Touchable from '../Touchable.js';
 function ChecklistItemRow({ item, onEdit }) {
   const { t, language } = useLocale();
   const change = useChange();
+  // `item` comes from the deferred list, so the row reads its own state to show a tick at once.
+  const isDone = useRecords('checklistItems', (items) => (items[item.id] ?? item).done);
   const text = getEntryText(item, language);
 
   function handleToggle() {
     selectionAsync();
-    change(setChecklistItemDone(item.id, !item.done));
+    change(setChecklistItemDone(item.id, !isDone));
   }
 
   return (
     <View style={styles.row}>
-      <Touchable role="checkbox" label={text} checked={item.done} onPress={handleToggle} style={styles.checkbox}>
-        <Icon name={item.done ? 'check-circle' : 'circle-outline'} size={28} tone={item.done ? 'green' : 'outline'} />
-        <AppText tone={item.done ? 'muted' : 'text'} style={[styles.text, item.done && styles.doneText]}>
+      <Touchable role="checkbox" label={text} checked={isDone} onPress={handleToggle} style={styles.checkbox}>
+        <Icon name={isDone ? 'check-circle' : 'circle-outline'} size={28} tone={isDone ? 'green' : 'outline'} />
+        <AppText tone={isDone ? 'muted' : 'text'} style={[styles.text, isDone && styles.doneText]}>
           {text}
         </AppText>
       </Touchable>

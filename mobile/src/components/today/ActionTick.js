@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { useWeek } from '../../hooks/useWeek.js';
+import { useActionDone, useWeek } from '../../hooks/useWeek.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 import Touchable from '../Touchable.js';
@@ -12,34 +12,35 @@ import Touchable from '../Touchable.js';
 export default function ActionTick({ week, quiet, onPress }) {
   const { t, language } = useLocale();
   const { colors } = useTheme();
-  const { card, done, setDone } = useWeek(week);
+  const { card } = useWeek(week);
+  const [isDone, setIsDone] = useActionDone(week);
   if (!card) return null;
 
   const caption = t(quiet ? 'today.lastAction' : 'today.action');
-  const tone = quiet && !done ? 'muted' : 'green';
+  const tone = quiet && !isDone ? 'muted' : 'green';
 
   function toggle() {
-    if (!done) notificationAsync(NotificationFeedbackType.Success);
+    if (!isDone) notificationAsync(NotificationFeedbackType.Success);
     onPress?.();
-    setDone(!done);
+    setIsDone(!isDone);
   }
 
   return (
     <Touchable
       role="checkbox"
       label={`${caption}: ${card.action[language]}`}
-      checked={done}
+      checked={isDone}
       onPress={toggle}
       style={[styles.tick, !quiet && { paddingVertical: 12, backgroundColor: colors.greenTint }]}
     >
       <View style={styles.words}>
         <AppText variant="caption" tone={tone}>
           {quiet ? `${caption}: ${card.action[language]}` : caption}
-          {done && ` · ${t('today.actionDone')}`}
+          {isDone && ` · ${t('today.actionDone')}`}
         </AppText>
         {!quiet && <AppText variant="strong">{card.action[language]}</AppText>}
       </View>
-      <Icon name={done ? 'check-circle' : 'circle-outline'} size={32} tone={tone} />
+      <Icon name={isDone ? 'check-circle' : 'circle-outline'} size={32} tone={tone} />
     </Touchable>
   );
 }

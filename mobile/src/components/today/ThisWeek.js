@@ -5,7 +5,7 @@ import ActionTick from './ActionTick.js';
 import WeekCard from './WeekCard.js';
 
 export default function ThisWeek({ stage }) {
-  const unfinished = unfinishedLastWeek(stage, useRecords('ticks'));
+  const unfinished = useRecords('ticks', (ticks) => unfinishedLastWeek(stage, ticks));
   // Once ticked, last week's line stays for now, so that a slip of the thumb can be taken back.
   const [touched, setTouched] = useState(null);
   const lastWeek = unfinished ?? touched;

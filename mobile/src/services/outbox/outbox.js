@@ -90,7 +90,9 @@ export async function openOutbox({ area, http, services, installId, canSend, set
       };
       await files.write(entry);
       store.setState({ entries: [...entries(), entry] });
-      advance();
+      // A task of its own, so that building the request does not delay the frame that shows the entry.
+      clearTimeout(timer);
+      timer = setTimeout(advance);
       return entry.id;
     },
 
