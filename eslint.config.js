@@ -75,7 +75,12 @@ export default [
     languageOptions: { globals: globals.node },
   },
   { files: ['{console,dev/app,test,bench}/**'], languageOptions: { globals: globals.browser } },
-  { files: ['mobile/**'], languageOptions: { globals: { ErrorUtils: 'readonly' } } },
+  {
+    files: ['mobile/**'],
+    languageOptions: {
+      globals: { ErrorUtils: 'readonly', requestIdleCallback: 'readonly', cancelIdleCallback: 'readonly' },
+    },
+  },
   { files: ['mobile/src/navigation/routes/**'], languageOptions: { globals: { require: 'readonly' } } },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   {

@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 // Imported here so that their hooks apply to every suite, not only to the first that uses them.
+import './support/idleCallbacks.js';
 import './support/renderSetup.js';
 import './support/testDevice.js';
 

@@ -17,14 +17,19 @@ const Pausable = memo(
   (previousProps, { isPaused }) => isPaused,
 );
 
+/** A component of its own, so that a change of focus alone does not re-render `children`. */
+function PausedWhileHidden({ children }) {
+  // Deferred, so that the screen is painted before its rows catch up.
+  const isPaused = useDeferredValue(!useIsFocused());
+  return <Pausable isPaused={isPaused}>{children}</Pausable>;
+}
+
 /**
  * A long list of cards, for a `<Screen scroll={false}>`. Rows are recycled, so they must keep no state of their own.
  * A covered screen keeps its previous `data`, so `renderItem` must accept an outdated item.
  * `action` holds the props of a Button that floats over its corner.
  */
 export default function List({ data, header, empty, action, onRefresh, ...props }) {
-  // Rows are not rendered on a hidden screen. Deferred, so that the screen is painted before they catch up.
-  const isPaused = useDeferredValue(!useIsFocused());
   // The empty View adds a gap under `header` only when `header` renders something.
   const headerView = (
     <View style={styles.header}>
@@ -35,7 +40,7 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
 
   return (
     <View style={styles.list}>
-      <Pausable isPaused={isPaused}>
+      <PausedWhileHidden>
         <FlashList
           data={data}
           keyExtractor={getItemId}
@@ -48,7 +53,7 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
           {...props}
         />
-      </Pausable>
+      </PausedWhileHidden>
       {action && <FloatingButton style={styles.action} {...action} />}
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MAX_FONT_SCALE } from '../constants/theme.js';
@@ -7,7 +8,7 @@ import CountBadge from './CountBadge.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-export default function TabButton({ icon, label, count, selected, onPress }) {
+function TabButton({ icon, label, count, selected, index, onSelect }) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const tone = selected ? 'rose' : 'muted';
@@ -17,7 +18,7 @@ export default function TabButton({ icon, label, count, selected, onPress }) {
       role="tab"
       label={count > 0 ? t('tabs.withNew', { tab: label, number: count }) : label}
       selected={selected}
-      onPress={onPress}
+      onPress={() => onSelect(index)}
       style={styles.tab}
     >
       <View style={[styles.circle, { backgroundColor: selected ? colors.roseTint : colors.card }]}>
@@ -35,6 +36,8 @@ export default function TabButton({ icon, label, count, selected, onPress }) {
     </Touchable>
   );
 }
+
+export default memo(TabButton);
 
 const styles = StyleSheet.create({
   tab: { flexGrow: 1, minWidth: '22%', alignItems: 'center', paddingVertical: 6 },

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../context/CoreContext.js';
+import { useIsPreloaded } from '../context/PreloadContext.js';
 
 // The key has no account id, so the query is never written to disk.
 const POSITION_KEY = ['position'];
@@ -28,6 +29,7 @@ export function usePosition() {
     queryKey: POSITION_KEY,
     queryFn: () => readPosition(location),
     staleTime: getStaleTime,
+    subscribed: !useIsPreloaded(),
   });
 
   useFocusEffect(

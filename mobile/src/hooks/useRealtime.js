@@ -1,11 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useIsPreloaded } from '../context/PreloadContext.js';
 import { useAccount } from './useAccount.js';
 
 /** Listens to a channel, such as 'thread:<id>'. `catchUp` runs after each join, to fetch what was missed. */
 export function useChannel(channel, catchUp) {
   const { realtime } = useAccount();
   const onJoined = useEffectEvent(catchUp);
-  useEffect(() => (channel ? realtime.listen(channel, () => onJoined()) : undefined), [realtime, channel]);
+  const isPreloaded = useIsPreloaded();
+
+  useEffect(() => {
+    if (!channel || isPreloaded) return undefined;
+    return realtime.listen(channel, () => onJoined());
+  }, [realtime, channel, isPreloaded]);
 }
 
 export function useSocketEvent(event, handler) {

@@ -1,11 +1,13 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useIsPreloaded } from '../context/PreloadContext.js';
 import { useAccount } from './useAccount.js';
 
 /** A TanStack query of `load(http)`, cached for this account. `meta: { stored: false }` keeps it off the disk. */
 export function useShared(key, load, options) {
   const { id, http } = useAccount();
-  return useQuery({ queryKey: [id, ...key], queryFn: () => load(http), ...options });
+  const subscribed = !useIsPreloaded();
+  return useQuery({ queryKey: [id, ...key], queryFn: () => load(http), subscribed, ...options });
 }
 
 /** The same for `load(http, cursor)`, which gives `{ items, nextCursor }`. Gives `{ query, items, loadMore }`. */
@@ -16,6 +18,7 @@ export function useSharedPages(key, load, options) {
     queryFn: ({ pageParam }) => load(http, pageParam),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
+    subscribed: !useIsPreloaded(),
     ...options,
   });
   const { data, hasNextPage, isFetching, fetchNextPage } = query;

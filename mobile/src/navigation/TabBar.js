@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { use, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import TabButton from '../components/TabButton.js';
@@ -13,12 +13,16 @@ export default function TabBar({ state, navigation, insets }) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const unread = useUnreadNotices();
 
-  function openTab(index) {
-    const { key, name } = state.routes[index];
-    // The stack navigator of an already focused tab pops to its first screen on this event.
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(name);
-  }
+  const openTab = useCallback(
+    (tabIndex) => {
+      const { routes, index: focusedIndex } = navigation.getState();
+      const { key, name } = routes[tabIndex];
+      // The stack navigator of an already focused tab pops to its first screen on this event.
+      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      if (tabIndex !== focusedIndex) navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <View
@@ -36,7 +40,8 @@ export default function TabBar({ state, navigation, insets }) {
           label={t(label)}
           count={home === 'Club' ? unread : 0}
           selected={index === state.index}
-          onPress={() => openTab(index)}
+          index={index}
+          onSelect={openTab}
         />
       ))}
     </View>
