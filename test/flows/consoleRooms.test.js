@@ -146,6 +146,22 @@ test('the home page links to a correction that failed to save, until it is disca
   await expect(unsavedLink).toBeHidden();
 });
 
+test('the home page stops linking to a correction of a room that was merged away', async ({
+  editor,
+  rooms,
+  openConsole,
+}) => {
+  const browser = await openConsole({ person: editor, path: `rooms/${rooms.pendingRoom.id}/edit` });
+  await browser.field('Адрес').fill('пр. Абая, 46');
+  await editor.must.post(`/console/rooms/${rooms.pendingRoom.id}/merge`, { targetId: rooms.approvedRoom.id });
+  await browser.page.reload();
+  await expect(browser.text(browser.t('errors.not_found'))).toBeVisible();
+
+  await browser.link('Главная').click();
+  await expect(browser.link(/^Беременность, неделя 33/)).toBeVisible();
+  await expect(browser.link(/^Не сохранено/)).toBeHidden();
+});
+
 test('an Excel file adds its new rows and a confirmed duplicate, and names a bad row', async ({
   editor,
   rooms,
