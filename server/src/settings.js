@@ -29,7 +29,9 @@ export const serverSettings = databaseSettings.extend({
   APP_SECRET: z.string().min(32, 'must be at least 32 characters long'),
   SMTP_URL: buildUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().includes('@', 'must be an email address'),
-  SMPP_URL: buildUrlSchema(/^s?smpp:\/\/./, 'smpp://system-id:password@host:2775').optional(),
+  SMPP_URL: buildUrlSchema(/^s?smpp:\/\/./, 'smpp://system-id:password@host:2775')
+    .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must have "%" written as "%25"')
+    .optional(),
   SMS_FROM: z.string().max(11, 'must be at most 11 characters long').default('Botam'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65_535).default(4000),

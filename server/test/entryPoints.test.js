@@ -43,6 +43,12 @@ test('the error of an out-of-range setting states its limit', () => {
   assert.deepEqual(messages, ['must be an integer of at least 3', 'must not trust every address']);
 });
 
+test('SMPP_URL is refused when its password has an unencoded percent sign', () => {
+  const { error } = serverSettings.safeParse({ ...SETTINGS, SMPP_URL: 'smpp://botam:100%@127.0.0.1' });
+
+  assert.match(error.issues[0].message, /%25/);
+});
+
 describe('server/index.js with invalid settings', { concurrency: true }, () => {
   test('exits with 1 and names each missing or blank setting', async () => {
     const missing = { DATABASE_URL: undefined, APP_SECRET: ' ', SMTP_URL: '', MAIL_FROM: undefined };
