@@ -26,8 +26,18 @@ test('erases the stored text of a deleted question', async () => {
   const { asker, questionId } = await createAnsweredThread();
   await asker.must.delete(`/questions/${questionId}`);
 
-  const row = await system.db.one(sql`select title, body, search_words from questions where id = ${questionId}`);
-  assert.deepEqual(Object.values(row), ['', '', '']);
+  const row = await system.db.one(sql`select title, body from questions where id = ${questionId}`);
+  assert.deepEqual(Object.values(row), ['', '']);
+});
+
+test('erases the search words of a deleted question', async () => {
+  const [asker] = await createMembers(system, 'Айгерим');
+  const questionId = await postQuestion(asker, { title: 'Лактостаз' });
+  const countEntries = () => system.db.run(sql`select from question_search_entries where 'лактостаз' = any (words)`);
+  assert.equal(await countEntries(), 1);
+
+  await asker.must.delete(`/questions/${questionId}`);
+  assert.equal(await countEntries(), 0);
 });
 
 test("keeps only other users' answers under a deleted question", async () => {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { URGENT_REASONS } from '@botam/domain';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
-import { getReportedTarget, postDecision } from '../../dev/moderation.js';
+import { getReportedTarget, postDecision, postReport } from '../../dev/moderation.js';
 import { inDays } from '../../dev/standIns/testClock.js';
 import { startTestSystem } from '../../dev/testSystem.js';
 import { getIds, listNoticeKinds } from './support/club.js';
@@ -30,6 +31,37 @@ test('orders the queue by risk, then dangerous advice, then the longest wait', a
   const advice = await createReportedQuestion(1, 'dangerous_advice');
   const risk = await createReportedQuestion(1, 'at_risk');
   assert.deepEqual(getIds(await getQueue()), [risk.id, advice.id, olderSpam.id, newerSpam.id]);
+});
+
+test("ranks reasons in the order of the domain's URGENT_REASONS", async () => {
+  const expected = [...URGENT_REASONS, 'spam'];
+  for (const reason of expected.toReversed()) await createReportedQuestion(1, reason);
+
+  const actual = (await getQueue()).items.map(({ reasons }) => reasons[0].reason);
+  assert.deepEqual(actual, expected);
+});
+
+test('counts the wait of an urgent post from its first report of any reason', async () => {
+  const older = await createReportedQuestion(1, 'spam');
+  const newer = await createReportedQuestion(1, 'at_risk');
+  await addReports(system, older, 1, 'at_risk');
+  assert.deepEqual(getIds(await getQueue()), [older.id, newer.id]);
+});
+
+test('moves a post down when its reporter replaces an urgent reason', async () => {
+  const older = await createReportedQuestion(1, 'spam');
+  const newer = await createQuestionTarget(system);
+  const [reporter] = await addReports(system, newer, 1, 'at_risk');
+  await postReport(reporter, newer, 'spam');
+  assert.deepEqual(getIds(await getQueue()), [older.id, newer.id]);
+});
+
+test('queues a post last when it is reported again after a dismissal', async () => {
+  const dismissed = await createReportedQuestion(1, 'at_risk');
+  const waiting = await createReportedQuestion(1, 'spam');
+  await postDecision(moderator, dismissed, 'dismiss');
+  await addReports(system, dismissed, 1, 'spam');
+  assert.deepEqual(getIds(await getQueue()), [waiting.id, dismissed.id]);
 });
 
 test('groups the reports on one post and counts each reason', async () => {

@@ -1,11 +1,11 @@
 import { parseQuestionSearch } from '@botam/domain';
-import sql, { join, raw } from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { MAX_CURSOR, selectPage } from '../db/cursorPages.js';
 import { countVisibleAnswers, isQuestionVisible } from '../db/postVisibility.js';
 import { selectQuestionColumns } from './questionQueries.js';
+import { findNewestSequenceNumber, listBlockKeys, selectSearchMatches } from './searchQueries.js';
 
 const EXCERPT_LENGTH = 160;
-const RECENT_QUESTION_COUNT = 2000;
 
 function buildConditions(viewerId, { clubId, topic, unanswered, cursor = MAX_CURSOR }) {
   const conditions = [sql`q.sequence_number < ${cursor}`, isQuestionVisible(viewerId)];
@@ -16,34 +16,26 @@ function buildConditions(viewerId, { clubId, topic, unanswered, cursor = MAX_CUR
   return conditions;
 }
 
-function selectFeedPage(db, viewerId, source, conditions) {
-  const query = sql`
-    select ${selectQuestionColumns(viewerId)}, q.sequence_number as cursor, left(q.body, ${EXCERPT_LENGTH}) as excerpt,
-           ${countVisibleAnswers(viewerId)} as "answerCount"
-    from ${source} q
-    where ${join(conditions, ' and ')}
-    order by q.sequence_number desc`;
-  return selectPage(db, query);
-}
+const selectFeedItems = (viewerId, source, conditions) => sql`
+  select ${selectQuestionColumns(viewerId)}, q.sequence_number as cursor, left(q.body, ${EXCERPT_LENGTH}) as excerpt,
+         ${countVisibleAnswers(viewerId)} as "answerCount"
+  from ${source}
+  where ${join(conditions, ' and ')}
+  order by q.sequence_number desc`;
 
 /**
- * A frequent word fills the page from the newest questions, and a rare one is cheap in the GIN index. The planner
- * cannot tell the two apart for a prefix query, so they are tried in that order. `offset 0` forces the index plan.
+ * The search index returns its matches unordered, so all of them must be read and sorted. To keep them few, the search
+ * takes one block of questions at a time, newest first, and stops when the page is full.
  */
 async function searchQuestions(db, viewerId, filters, terms) {
-  const tsquery = terms.map(({ text, isPrefix }) => (isPrefix ? `'${text}':*` : `'${text}'`)).join(' & ');
-  const isMatch = sql`search_words @@ ${tsquery}::tsquery`;
-  const conditions = buildConditions(viewerId, filters);
-  // One club is small enough to scan through its own index.
-  if (filters.clubId) return selectFeedPage(db, viewerId, sql`questions`, [...conditions, isMatch]);
-
-  const recentQuestions = sql`(
-    select * from questions where sequence_number < ${filters.cursor ?? MAX_CURSOR}
-    order by sequence_number desc limit ${raw(RECENT_QUESTION_COUNT)})`;
-  const recentPage = await selectFeedPage(db, viewerId, recentQuestions, [...conditions, isMatch]);
-  if (recentPage.nextCursor !== null) return recentPage;
-
-  return selectFeedPage(db, viewerId, sql`(select * from questions where ${isMatch} offset 0)`, conditions);
+  const blockKeys = listBlockKeys(await findNewestSequenceNumber(db, filters.cursor));
+  const source = sql`${selectSearchMatches(sql`block_key`, terms, filters)} m join questions q using (sequence_number)`;
+  // A lateral join keeps the order of `blockKeys`. An outer `order by` would read every block. The subquery
+  // hides the length of the array, which would make PostgreSQL plan the prepared statement again on every call.
+  const query = sql`
+    select item.* from unnest((select ${blockKeys}::text[])) block_key
+    cross join lateral (${selectFeedItems(viewerId, source, buildConditions(viewerId, filters))}) item`;
+  return selectPage(db, query);
 }
 
 /**
@@ -60,5 +52,5 @@ export function listQuestions(db, viewerId, filters) {
     const viewerClubIds = sql`array(select club_id from memberships where user_id = ${viewerId})`;
     conditions.push(sql`(q.club_id is null or q.club_id = any (${viewerClubIds}))`);
   }
-  return selectFeedPage(db, viewerId, sql`questions`, conditions);
+  return selectPage(db, selectFeedItems(viewerId, sql`questions q`, conditions));
 }

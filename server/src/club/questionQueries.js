@@ -11,10 +11,14 @@ export const selectQuestionColumns = (viewerId) =>
 
 export const insertQuestion = (db, userId, { id, title, body, topic, clubId, anonymous }, now) =>
   db.run(sql`
-    insert into questions (id, user_id, anonymous, club_id, topic, title, body, search_words, created_at)
-    values (${id}, ${userId}, ${anonymous}, ${clubId}, ${topic}, ${title}, ${body},
-            array_to_tsvector(${extractSearchWords(`${title} ${body}`)}::text[]), ${now})
-    on conflict (id) do nothing`);
+    with question as (
+      insert into questions (id, user_id, anonymous, club_id, topic, title, body, created_at)
+      values (${id}, ${userId}, ${anonymous}, ${clubId}, ${topic}, ${title}, ${body}, ${now})
+      on conflict (id) do nothing
+      returning sequence_number, club_id, topic
+    )
+    insert into question_search_entries (sequence_number, club_id, topic, words)
+    select sequence_number, club_id, topic, ${extractSearchWords(`${title} ${body}`)} from question`);
 
 /** Returns the question of a thread that `viewerId` may open, or undefined. */
 export const findThreadQuestion = (db, viewerId, questionId) =>
@@ -37,9 +41,14 @@ export function listOwnQuestions(db, userId, cursor = MAX_CURSOR) {
 /** Erases the text of one question of `userId`, or of all of them without `questionId`. Returns `{ id }` rows. */
 export const eraseQuestions = (db, userId, questionId = null) =>
   db.all(sql`
-    update questions set deleted = true, title = '', body = '', search_words = '', club_id = null
-    where user_id = ${userId} and id = coalesce(${questionId}, id) and not deleted
-    returning id`);
+    with erased as (
+      update questions set deleted = true, title = '', body = '', club_id = null
+      where user_id = ${userId} and id = coalesce(${questionId}, id) and not deleted
+      returning id, sequence_number
+    ), unindexed as (
+      delete from question_search_entries where sequence_number in (select sequence_number from erased)
+    )
+    select id from erased`);
 
 export const updateQuestionHidden = (db, questionId, hidden) =>
   db.run(sql`update questions set hidden = ${hidden} where id = ${questionId}`);

@@ -11,10 +11,15 @@ export const buildPageQuery = ({ defaultSize, maxSize }) =>
 
 export const pageQuery = buildPageQuery({ defaultSize: 25, maxSize: 100 });
 
-/** Returns `{ items, total }`. `columns`, `source` (the `from` and `where` clauses) and `order` are SQL fragments. */
-export async function selectNumberedPage(db, { columns, source, order }, { page, perPage }) {
+export const limitToPage = ({ page, perPage }) => sql`limit ${perPage} offset ${(page - 1) * perPage}`;
+
+/**
+ * Returns `{ items, total }`. `columns`, `source` (the `from` and `where` clauses) and `order` are SQL fragments. It
+ * counts every row of `source`, so a large table needs a stored total instead.
+ */
+export async function selectNumberedPage(db, { columns, source, order }, pagination) {
   const [items, { total }] = await Promise.all([
-    db.all(sql`select ${columns} ${source} order by ${order} limit ${perPage} offset ${(page - 1) * perPage}`),
+    db.all(sql`select ${columns} ${source} order by ${order} ${limitToPage(pagination)}`),
     db.one(sql`select count(*)::int as total ${source}`),
   ]);
   return { items, total };

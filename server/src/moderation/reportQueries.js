@@ -1,4 +1,3 @@
-import { URGENT_REASONS } from '@botam/domain';
 import sql from 'sql-template-tag';
 
 /** Keeps one open row per room, reporter and reason. A repeat replaces the note unless its own is empty. */
@@ -33,28 +32,27 @@ export async function countOpenReporters(db, { type, id }) {
   return count;
 }
 
-// Aggregates the open reports of one target. It omits who reported.
-const SUMMARY_COLUMNS = sql`
-  target_type as type, target_id as id,
-  coalesce(array_agg(reason) filter (where state = 'open'), '{}') as reasons,
-  coalesce(array_agg(distinct reported_text) filter (where reported_text <> ''), '{}') as "reportedTexts",
-  min(created_at) filter (where state = 'open') as "firstReportedAt"`;
+/** Aggregates the open reports of one target. It omits who reported. */
+const selectSummary = (type, id) => sql`
+  select target_type as type, target_id as id,
+         coalesce(array_agg(reason) filter (where state = 'open'), '{}') as reasons,
+         coalesce(array_agg(distinct reported_text) filter (where reported_text <> ''), '{}') as "reportedTexts",
+         min(created_at) filter (where state = 'open') as "firstReportedAt"
+  from reports
+  where target_type = ${type} and target_id = ${id}
+  group by target_type, target_id`;
 
 /** Lists the posts that have open reports: by their most urgent reason, then by the longest wait. */
 export const listOpenSummaries = (db, { offset, limit }) =>
   db.all(sql`
-    select ${SUMMARY_COLUMNS} from reports
-    where state = 'open' and target_type <> 'room'
-    group by target_type, target_id
-    order by min(array_position(${URGENT_REASONS}::text[], reason)) nulls last, min(created_at), target_id
+    select summary.*
+    from moderation_queue entry
+    cross join lateral (${selectSummary(sql`entry.target_type`, sql`entry.target_id`)}) summary
+    order by entry.urgency_rank nulls last, entry.first_reported_at, entry.target_id
     offset ${offset} limit ${limit}`);
 
 /** Returns undefined when the target has never been reported. */
-export const findSummary = (db, { type, id }) =>
-  db.one(sql`
-    select ${SUMMARY_COLUMNS} from reports
-    where target_type = ${type} and target_id = ${id}
-    group by target_type, target_id`);
+export const findSummary = (db, { type, id }) => db.one(selectSummary(type, id));
 
 export const resolveReports = (db, { target, state, moderatorId, now }) =>
   db.run(sql`

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { selectNumberedPage } from '../db/numberedPages.js';
+import { limitToPage } from '../db/numberedPages.js';
 
 // `reporter_id` is left out: an editor never learns who reported a problem.
 const PROBLEM_COLUMNS = sql`
@@ -8,10 +8,14 @@ const PROBLEM_COLUMNS = sql`
 const PROBLEM_SOURCE = sql`from reports p join rooms r on r.id = p.target_id where p.target_type = 'room'`;
 
 /** Open problems are listed oldest first, and resolved ones latest first. */
-export function listProblems(db, { state, ...pagination }) {
+export async function listProblems(db, { state, ...pagination }) {
   const source = sql`${PROBLEM_SOURCE} and p.state = ${state}`;
   const order = state === 'open' ? sql`p.created_at, p.id` : sql`p.resolved_at desc, p.id`;
-  return selectNumberedPage(db, { columns: PROBLEM_COLUMNS, source, order }, pagination);
+  const [items, { total }] = await Promise.all([
+    db.all(sql`select ${PROBLEM_COLUMNS} ${source} order by ${order} ${limitToPage(pagination)}`),
+    db.one(sql`select coalesce(sum(problem_count), 0)::int as total from room_problem_counts where state = ${state}`),
+  ]);
+  return { items, total };
 }
 
 export const listOpenRoomProblems = (db, roomId) =>

@@ -1,6 +1,4 @@
-import { foldForSearch } from '@botam/domain';
-import sql, { join } from 'sql-template-tag';
-import { selectNumberedPage } from '../db/numberedPages.js';
+import sql from 'sql-template-tag';
 import { formatOpenMinutes } from '../rooms/openMinutes.js';
 import { ROOM_COLUMNS } from '../rooms/roomQueries.js';
 
@@ -8,22 +6,8 @@ const NEIGHBOUR_LIMIT = 5;
 const NEIGHBOUR_RADIUS_METRES = 1000;
 
 // `created_by` is left out: an editor never learns who added a room.
-const EDITOR_ROOM_COLUMNS = sql`
+export const EDITOR_ROOM_COLUMNS = sql`
   ${ROOM_COLUMNS}, r.rejection_reason as "rejectionReason", r.created_at as "createdAt", r.version`;
-
-const toContainsPattern = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-
-/** `search` matches rooms whose name or address contains each of its words. Pending rooms are listed oldest first. */
-export function listRooms(db, { status, districtId, search, ...pagination }) {
-  const conditions = [sql`true`];
-  if (status) conditions.push(sql`r.status = ${status}`);
-  if (districtId) conditions.push(sql`r.district_id = ${districtId}`);
-  if (search) conditions.push(sql`r.search_text like all (${foldForSearch(search).split(' ').map(toContainsPattern)})`);
-
-  const source = sql`from rooms r where ${join(conditions, ' and ')}`;
-  const order = status === 'pending' ? sql`r.created_at, r.id` : sql`r.created_at desc, r.name, r.id`;
-  return selectNumberedPage(db, { columns: EDITOR_ROOM_COLUMNS, source, order }, pagination);
-}
 
 export const findRoom = (db, id) => db.one(sql`select ${EDITOR_ROOM_COLUMNS} from rooms r where r.id = ${id}`);
 

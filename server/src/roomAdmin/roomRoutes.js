@@ -10,7 +10,8 @@ import { listRoomPhotos } from '../rooms/photos/queries.js';
 import { lockVisibleRoom, updateRoomStatus } from '../rooms/roomQueries.js';
 import { mergeRooms } from './mergeRooms.js';
 import { listOpenRoomProblems, resolveProblemsByReason } from './problemQueries.js';
-import { findRoom, listNeighbours, listRooms, updateRoom } from './roomQueries.js';
+import { listRooms } from './roomListQueries.js';
+import { findRoom, listNeighbours, updateRoom } from './roomQueries.js';
 
 async function addPhotoIds(db, room) {
   const photos = await listRoomPhotos(db, room.id, null);
@@ -38,7 +39,7 @@ export const roomRoutes = [
     query: pageQuery.extend({
       status: z.enum(ROOM_STATUSES).optional(),
       districtId: districtId.optional(),
-      search: optionalText(300).optional(),
+      search: optionalText(300).default(''),
     }),
     handle: ({ db, query }) => listRooms(db, query),
   },
