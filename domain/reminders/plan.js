@@ -12,13 +12,24 @@ const MAX_REMINDERS = 60;
 /** Each source returns candidates as `{ kind, key, date, link }`. Past dates and duplicates are allowed. */
 const SOURCES = [listWeek30Reminders, listNewWeekReminders, listVaccineReminders, listPaymentReminders];
 
+/** The part of the private records that `planReminders` reads. */
+export function selectReminderRecords({ profile, pregnancies, babies, vaccineRecords, paymentReminders }) {
+  return { profile, pregnancies, babies, vaccineRecords, paymentReminders };
+}
+
 /**
  * Returns the reminders after `now` as `{ id, kind, at, link }`, soonest first. `awaitedDueDate` is the due date of a
  * user who came before week 30 and asked for a reminder, or null.
  */
 export function planReminders({ records, library, awaitedDueDate, now }) {
   const today = todayInAlmaty(now);
-  const context = { records, library, awaitedDueDate, today, stage: stageOf(records, today) };
+  const context = {
+    records: selectReminderRecords(records),
+    library,
+    awaitedDueDate,
+    today,
+    stage: stageOf(records, today),
+  };
 
   const remindersById = new Map();
   for (const { kind, key, date, link } of SOURCES.flatMap((listCandidates) => listCandidates(context))) {

@@ -1,5 +1,6 @@
-import { Refusal } from '@botam/domain';
+import { Refusal, selectReminderRecords } from '@botam/domain';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createHttp } from '../api/client.js';
 import { openDevice } from '../store/device.js';
 import { openLibrary } from '../store/library.js';
@@ -48,9 +49,13 @@ export async function openCore(services) {
     catchUp();
   }
 
-  account().records.subscribe(replan);
+  function handleRecordsChange(records, previousRecords) {
+    if (!shallow(selectReminderRecords(records), selectReminderRecords(previousRecords))) replan();
+  }
+
+  account().records.subscribe(handleRecordsChange);
   session.subscribe(() => {
-    account().records.subscribe(replan);
+    account().records.subscribe(handleRecordsChange);
     replan();
     reconnect();
   });

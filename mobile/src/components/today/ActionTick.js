@@ -16,7 +16,9 @@ export default function ActionTick({ week, quiet, onPress }) {
   const [isDone, setIsDone] = useActionDone(week);
   if (!card) return null;
 
-  const caption = t(quiet ? 'today.lastAction' : 'today.action');
+  const title = t(quiet ? 'today.lastAction' : 'today.action');
+  const label = `${title}: ${card.action[language]}`;
+  const caption = quiet ? label : title;
   const tone = quiet && !isDone ? 'muted' : 'green';
 
   function toggle() {
@@ -28,15 +30,14 @@ export default function ActionTick({ week, quiet, onPress }) {
   return (
     <Touchable
       role="checkbox"
-      label={`${caption}: ${card.action[language]}`}
+      label={label}
       checked={isDone}
       onPress={toggle}
       style={[styles.tick, !quiet && { paddingVertical: 12, backgroundColor: colors.greenTint }]}
     >
       <View style={styles.words}>
         <AppText variant="caption" tone={tone}>
-          {quiet ? `${caption}: ${card.action[language]}` : caption}
-          {isDone && ` · ${t('today.actionDone')}`}
+          {isDone ? `${caption} · ${t('today.actionDone')}` : caption}
         </AppText>
         {!quiet && <AppText variant="strong">{card.action[language]}</AppText>}
       </View>
