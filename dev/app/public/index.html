@@ -33,6 +33,10 @@
           visibility: hidden !important;
         }
       }
+      /* A phone detaches an inactive tab. In a browser it only lies behind, where it would be painted and take focus. */
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        content-visibility: hidden;
+      }
       * {
         scrollbar-width: none;
       }
