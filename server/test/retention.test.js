@@ -80,7 +80,7 @@ describe('reports and the moderation log', () => {
   test('pass the texts restored in an earlier release to approved_texts', async () => {
     const target = await decideOn(await createQuestionTarget(system), 'dismiss');
     await db.client.query('drop table approved_texts; alter table rooms drop column rejected_at');
-    await db.client.query(await readFile(new URL('../migrations/017_retention.sql', import.meta.url), 'utf8'));
+    await db.client.query(await readFile(new URL('../migrations/016_retention.sql', import.meta.url), 'utf8'));
     const [reporter] = await addReports(system, target, 3);
 
     assert.equal((await reporter.get(`/questions/${target.id}`)).status, 200);

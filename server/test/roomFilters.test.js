@@ -14,7 +14,7 @@ import { buildGeoJson, buildImportUpload, buildOsmNode } from '../../dev/roomImp
 import { addApprovedRoom, DOWNTOWN_ALMATY, moveNorth } from '../../dev/rooms.js';
 import { TODAY } from '../../dev/standIns/testClock.js';
 import { startTestSystem } from '../../dev/testSystem.js';
-import { up as fillOpenMinutes } from '../migrations/016_fill_open_minutes.js';
+import { up as fillOpenMinutes } from '../migrations/015_fill_open_minutes.js';
 
 const HOURS = ['Mo-Fr 09:00-13:00,14:00-18:30', 'Fr-Su 20:00-03:00', '24/7', 'off', 'по звонку', '', '10:00-22:00'];
 
