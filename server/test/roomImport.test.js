@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { MAX_IMPORT_BYTES } from '@botam/domain/roomImport/index.js';
+import sql from 'sql-template-tag';
 import { buildExcelCsv, buildGeoJson, buildImportUpload, buildOsmNode } from '../../dev/roomImports.js';
 import { addPendingRoom, moveNorth } from '../../dev/rooms.js';
 import { startTestSystem } from '../../dev/testSystem.js';
+import { sendBetweenLocks } from './support/locks.js';
 import { createRoomFixture } from './support/roomAdmin.js';
 
 const system = await startTestSystem();
@@ -52,6 +54,24 @@ describe('importing', () => {
 
     assert.equal(await importFile(editor, fixedFile.replace('Комната 100', '')), 2);
     assert.equal(await importFile(editor, fixedFile), 1);
+  });
+
+  test('locks room_counts in key order, as moving a room to another district does', async () => {
+    const { editor, addRoom } = await createRoomFixture(system);
+    await addRoom(0, { districtId: 'aktau' });
+    await addRoom(100, { districtId: 'semey' });
+    const file = buildExcelCsv([
+      ['Название', 'Широта', 'Долгота'],
+      ['Вокзал Семея', 50.42, 80.23],
+      ['Вокзал Актау', 43.65, 51.16],
+    ]);
+    const { status } = await sendBetweenLocks(system, {
+      firstLock: sql`select from room_counts where district_id = 'aktau' for update`,
+      sendRequest: () => editor.post('/console/room-imports', buildImportUpload(file)),
+      secondLock: sql`select from room_counts where district_id = 'semey' for update nowait`,
+    });
+
+    assert.equal(status, 200);
   });
 
   test('rejects a file over the size limit', async () => {

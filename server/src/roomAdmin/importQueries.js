@@ -37,7 +37,10 @@ export async function findNearbyRooms(db, rows) {
   return new Map(matches.map(({ key, ...room }) => [key, room]));
 }
 
-/** Inserts the rooms of `rows` as approved, and returns their count. */
+/**
+ * Inserts the rooms of `rows` as approved, and returns their count. They are sorted by district, so that the trigger
+ * locks the rows of `room_counts` in key order.
+ */
 export function insertImportedRooms(db, { source, rows, now }) {
   const rooms = rows.map(({ key, room }) => ({ key, openMinutes: formatOpenMinutes(room.hours), ...room }));
   return db.run(sql`
@@ -47,5 +50,6 @@ export function insertImportedRooms(db, { source, rows, now }) {
            "openMinutes", 'approved', ${source}, ${source} || ':' || key, ${now}
     from json_to_recordset(${JSON.stringify(rooms)}) as room (
       key text, name text, lat float8, lng float8, "districtId" text, "placeType" text, access text, amenities text[],
-      hours text, address text, directions text, "openMinutes" int4multirange)`);
+      hours text, address text, directions text, "openMinutes" int4multirange)
+    order by "districtId"`);
 }

@@ -1,6 +1,7 @@
 import { classifyImportRows, createFileError, MAX_IMPORT_BYTES } from '@botam/domain/roomImport/index.js';
 import * as z from 'zod';
 import { perHour } from '../http/rateLimit.js';
+import { runInTransaction } from '../http/transaction.js';
 import { createFileReceiver } from '../http/upload.js';
 import { createWorkerRunner } from '../workers/pool.js';
 import { findImportedKeys, findNearbyRooms, insertImportedRooms, lockImports } from './importQueries.js';
@@ -51,15 +52,16 @@ export const importRoutes = [
     ...uploadRoute,
     path: '/console/room-imports',
     body: z.object({ confirmedRows: rowNumberList }),
-    async handle({ db, request, body, now }) {
+    async handle(context) {
+      const { request, body, now } = context;
       const file = await parseInWorker(request.file.buffer);
       const isSelected = ({ status, rowNumber }) =>
         status === 'new' || (status === 'duplicate' && body.confirmedRows.has(rowNumber));
 
-      return db.transaction(async (transaction) => {
-        await lockImports(transaction);
-        const rows = (await classifyRows(transaction, file)).filter(isSelected);
-        return { addedCount: await insertImportedRooms(transaction, { source: file.source, rows, now }) };
+      return runInTransaction(context, async ({ db }) => {
+        await lockImports(db);
+        const rows = (await classifyRows(db, file)).filter(isSelected);
+        return { addedCount: await insertImportedRooms(db, { source: file.source, rows, now }) };
       });
     },
   },
