@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../constants/theme.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
@@ -11,22 +11,15 @@ const getItemId = ({ id }) => id;
 // By default FlashList holds on to the row in view, which would leave new first rows hidden above it.
 const FROM_THE_TOP = { disabled: true };
 
-/** Keeps its last `children` while `isPaused`. */
-const Pausable = memo(
-  ({ children }) => children,
-  (previousProps, { isPaused }) => isPaused,
-);
-
-/** A component of its own, so that a change of focus alone does not re-render `children`. */
-function PausedWhileHidden({ children }) {
-  // Deferred, so that the screen is painted before its rows catch up.
-  const isPaused = useDeferredValue(!useIsFocused());
-  return <Pausable isPaused={isPaused}>{children}</Pausable>;
+/** On a hidden screen, `children` update in a deferred render, so that they do not delay the visible screen. */
+function DeferredWhileHidden({ children }) {
+  const deferredChildren = useDeferredValue(children);
+  return useIsFocused() ? children : deferredChildren;
 }
 
 /**
  * A long list of cards, for a `<Screen scroll={false}>`. Rows are recycled, so they must keep no state of their own.
- * A covered screen keeps its previous `data`, so `renderItem` must accept an outdated item.
+ * A hidden screen briefly keeps its previous `data`, so `renderItem` must accept an outdated item.
  * `action` holds the props of a Button that floats over its corner.
  */
 export default function List({ data, header, empty, action, onRefresh, ...props }) {
@@ -40,7 +33,7 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
 
   return (
     <View style={styles.list}>
-      <PausedWhileHidden>
+      <DeferredWhileHidden>
         <FlashList
           data={data}
           keyExtractor={getItemId}
@@ -53,7 +46,7 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
           {...props}
         />
-      </PausedWhileHidden>
+      </DeferredWhileHidden>
       {action && <FloatingButton style={styles.action} {...action} />}
     </View>
   );

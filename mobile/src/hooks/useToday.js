@@ -1,23 +1,25 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useState } from 'react';
+import { MINUTE_MS } from '@botam/domain';
+import { useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import { useCore, useServices } from '../context/CoreContext.js';
 
 export const useToday = () => useStore(useCore().today, ({ today }) => today);
 
-/** Returns the time. It is read again when the screen gains focus, and every `intervalMs` while it has it. */
+/** Returns the time, updated every `intervalMs`. A hidden screen is updated at most once a minute. */
 export function useNow(intervalMs) {
   const { clock } = useServices();
+  const navigation = useNavigation();
   const [now, setNow] = useState(() => clock.now());
 
-  useFocusEffect(
-    useCallback(() => {
-      const updateNow = () => startTransition(() => setNow(clock.now()));
-      updateNow();
-      const timer = setInterval(updateNow, intervalMs);
-      return () => clearInterval(timer);
-    }, [clock, intervalMs]),
-  );
+  const updateNow = useEffectEvent(() => {
+    if (navigation.isFocused() || clock.now() - now >= MINUTE_MS) startTransition(() => setNow(clock.now()));
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => updateNow(), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
 
   return now;
 }

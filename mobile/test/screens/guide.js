@@ -86,6 +86,19 @@ describe('an ended pregnancy', () => {
     expect(await screen.findByText(t('guide.noResultsTitle'))).toBeOnTheScreen();
   });
 
+  test('clears search results on a covered screen', async () => {
+    const device = createTestDevice({ user: PREGNANT });
+    const { t } = await renderApp(device, { path: 'guide' });
+    fireEvent.changeText(await screen.findByLabelText(t('guide.search')), 'манты');
+    await screen.findByText('Манты с тыквой');
+    fireEvent.press(screen.getByLabelText(t('profile.title')));
+
+    endPregnancy(device);
+
+    const countResults = () => screen.queryAllByText('Манты с тыквой', { includeHiddenElements: true }).length;
+    await waitFor(() => expect(countResults()).toBe(0));
+  });
+
   test.each([
     ['names', 'Имена'],
     ['recipes', 'Рецепты'],
