@@ -46,8 +46,8 @@ describe('corrupt storage', () => {
   test('in the session leaves the outbox for the next sign-in', async () => {
     const { device, storage, restart } = await startWithQueuedWrite();
     corruptValues(storage, /:device:/);
-    const core = await restart();
     device.setOnline(true);
+    const core = await restart();
 
     await core.session.signIn({ email: USER_EMAIL }, '123456');
 

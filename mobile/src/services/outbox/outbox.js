@@ -72,6 +72,12 @@ export async function openOutbox({ area, http, services, installId, canSend, set
       deliver(entry).catch(reportFault);
   }
 
+  /** Lets the frame that shows a new entry go before its request is built. */
+  function deferAdvance() {
+    clearTimeout(timer);
+    timer = setTimeout(advance);
+  }
+
   return Object.assign(store, {
     forget,
 
@@ -90,9 +96,9 @@ export async function openOutbox({ area, http, services, installId, canSend, set
       };
       await files.write(entry);
       store.setState({ entries: [...entries(), entry] });
-      // A task of its own, so that building the request does not delay the frame that shows the entry.
-      clearTimeout(timer);
-      timer = setTimeout(advance);
+      // Android stops timers in the background, so a write that can expire does not wait for one.
+      if (WRITE_KINDS[kind].isPrivate) deferAdvance();
+      else advance();
       return entry.id;
     },
 
