@@ -7,6 +7,9 @@ import { useAccount } from './useAccount.js';
 import { useOutboxEntries } from './useOutbox.js';
 import { useShared } from './useShared.js';
 
+// Query keys match partially, so an empty object matches the key of every search.
+const ANY_SEARCH = {};
+
 const getClockOffsetMs = (serverTime, clock) => new Date(serverTime) - clock.now();
 
 /** Queries `{ items, isByDistrict, clockOffsetMs }` for `search` (see `fetchRooms`). Disabled when `search` is null. */
@@ -30,7 +33,8 @@ export function useRoomSearch(search, options) {
 
 /**
  * Returns the `rooms` of `search` that match `filters`, which the unfiltered list may not reach, or none without
- * filters. While `isLoading`, and offline, they are all cached rooms of `search`, so callers must apply `filterRooms`.
+ * filters. While `isLoading`, and offline, they are the cached rooms of the district, or for a position those of every
+ * area, so callers must apply `filterRooms`.
  */
 export function useFilteredRoomSearch(search, filters) {
   const { cache } = useAccount();
@@ -39,7 +43,7 @@ export function useFilteredRoomSearch(search, filters) {
   const { data, isPending } = useRoomSearch(filteredSearch);
   if (!isEnabled) return { rooms: [], isLoading: false };
 
-  const lists = data ? [data] : cache.peek([...ROOM_LISTS_KEY, search]);
+  const lists = data ? [data] : cache.peek([...ROOM_LISTS_KEY, search.districtId ? search : ANY_SEARCH]);
   return { rooms: lists.map(({ items }) => items).reduce(mergeRoomLists, []), isLoading: isPending };
 }
 

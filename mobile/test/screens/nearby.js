@@ -141,6 +141,18 @@ describe('filters', () => {
     fireEvent(screen.getByTestId('map'), 'centreChange', { lat: 51.1282, lng: 71.4307 });
     await waitFor(() => expect(getPins()).toMatchObject([{ id: UNLISTED_ROOM.id }]));
   });
+
+  test("keep their pins while a new centre's rooms load", async () => {
+    await openWithUnlistedRoom('off', ({ lat, filters }) => lat === 43.3 && filters === 'open_now');
+    fireEvent.press(screen.getByText('Карта'));
+    pressOpenNow();
+    fireEvent(screen.getByTestId('map'), 'centreChange', { lat: 43.3, lng: 76.93 });
+    await waitFor(() => expect(getPins()).toHaveLength(1));
+
+    fireEvent(screen.getByTestId('map'), 'centreChange', UNLISTED_ROOM);
+
+    expect(getPins()).toHaveLength(1);
+  });
 });
 
 describe('live status', () => {

@@ -25,7 +25,7 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
   const createHomeCamera = () => createCamera({ position, districtId, spanDegrees: NEIGHBOURHOOD_SPAN_DEGREES });
   const [camera, setCamera] = useState(createHomeCamera);
   const [centre, setCentre] = useState(null);
-  const [selectedRoomId, setSelectedRoomId] = useState(null);
+  const [pressedRoom, setPressedRoom] = useState(null);
 
   const areaQuery = useRoomSearch(centre, { placeholderData: keepPreviousData });
   const areaMatches = useFilteredRoomSearch(centre, filters);
@@ -33,7 +33,9 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
   const knownRooms = mergeRoomLists(nearby.rooms, mergeRoomLists(areaQuery.data?.items ?? [], areaMatches.rooms));
   const matchingRooms = filterRooms(knownRooms, filters, now);
   const rooms = sortRoomsByDistance(matchingRooms, centre ?? camera.centre).slice(0, MAX_PIN_COUNT);
-  const selectedRoom = knownRooms.find(({ id }) => id === selectedRoomId);
+  const findRoom = (roomId) => knownRooms.find(({ id }) => id === roomId);
+  // iOS centres the map on a pressed pin, and the new centre's rooms may not include it or may fail to load.
+  const selectedRoom = findRoom(pressedRoom?.id) ?? pressedRoom;
 
   // A stable order keeps React from moving native markers, which removes and re-adds them.
   const pins = rooms
@@ -45,7 +47,7 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
     .sort((a, b) => (a.id < b.id ? -1 : 1));
 
   function handleOpenRoom() {
-    setSelectedRoomId(null);
+    setPressedRoom(null);
     onOpenRoom(selectedRoom.id);
   }
 
@@ -56,7 +58,7 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
         camera={camera}
         pins={pins}
         userPosition={position}
-        onPinPress={setSelectedRoomId}
+        onPinPress={(roomId) => setPressedRoom(findRoom(roomId))}
         onCentreChange={(mapCentre) => setCentre(roundPosition(mapCentre))}
         failureNote={<Note text={t('nearby.mapFailed')} action={t('nearby.showList')} onPress={onShowList} />}
         notes={
@@ -81,7 +83,7 @@ export default function NearbyMap({ nearby, filters, addAction, onShowList, onOp
         <FloatingButton {...addAction} />
       </View>
       {selectedRoom && (
-        <RoomSheet room={selectedRoom} now={now} onOpen={handleOpenRoom} onDismiss={() => setSelectedRoomId(null)} />
+        <RoomSheet room={selectedRoom} now={now} onOpen={handleOpenRoom} onDismiss={() => setPressedRoom(null)} />
       )}
     </View>
   );
