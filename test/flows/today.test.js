@@ -53,6 +53,13 @@ test(
   },
 );
 
+test('preloaded tabs stay out of the focus order', async ({ system, openPhone }) => {
+  const phone = await openPhone({ person: await system.person(PREGNANT), preloadsTabs: true });
+  await expect(phone.page.getByLabel(phone.t('club.feed.search'))).toBeAttached();
+
+  await expectAccessible(phone.page, 'Today');
+});
+
 test('an action checked offline survives a restart and reaches a second device', async ({ system, openPhone }) => {
   const user = await system.person(PREGNANT);
   const [first, second] = await Promise.all([openPhone({ person: user }), openPhone({ person: user })]);

@@ -29,10 +29,15 @@ export const test = base.extend({
     await system.stop();
   },
 
-  async openPhone({ pagePool, system, appUrl }, provide) {
+  async openPhone({ pagePool, system, appUrl }, provide, { tags, project }) {
+    // Preloading nearly doubles the CPU time of a start, so the other tests run without it.
+    const preloadsTabs = project.name === 'screenshots' || tags.some((tag) => tag.startsWith('@acceptance'));
     const phones = [];
     await provide(async (options) => {
-      const phone = await openPhone({ page: await pagePool.acquirePage(), system, appUrl }, options);
+      const phone = await openPhone(
+        { page: await pagePool.acquirePage(), system, appUrl },
+        { preloadsTabs, ...options },
+      );
       phones.push(phone);
       return phone;
     });

@@ -34,7 +34,7 @@ async function controlSignal(context, page, apiUrl, signal) {
 /**
  * Opens the app at `path` in a blank `page`: signed in as `person`, onboarded as a `guest` with those details, or else
  * freshly installed. `position` grants the location, `pushAnswer` answers the notification prompt, and
- * `deviceLanguage` defaults to `language`.
+ * `deviceLanguage` defaults to `language`. Without `preloadsTabs` the page is never idle, so only visited tabs mount.
  */
 export async function openPhone({ page, system, appUrl }, options = {}) {
   const { language = 'ru', deviceLanguage = language, path = '', signal = true, position, pushAnswer } = options;
@@ -44,6 +44,10 @@ export async function openPhone({ page, system, appUrl }, options = {}) {
   await context.addInitScript((locale) => {
     Object.defineProperty(navigator, 'languages', { value: [locale], configurable: true });
   }, `${deviceLanguage}-KZ`);
+  await context.addInitScript((isEnabled) => {
+    globalThis.nativeRequestIdleCallback ??= requestIdleCallback;
+    globalThis.requestIdleCallback = isEnabled ? globalThis.nativeRequestIdleCallback : () => 0;
+  }, options.preloadsTabs);
   if (position) {
     await context.grantPermissions(['geolocation']);
     await context.setGeolocation({ latitude: position.lat, longitude: position.lng });
