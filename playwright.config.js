@@ -2,8 +2,10 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium.js';
 
-// A test page lives for a few seconds, so V8's optimizing compilers cost more CPU time than they save.
-const args = [...launchOptions.args, '--js-flags=--no-turbofan --no-maglev'];
+// A test page lives for a few seconds, so V8's optimizing compilers cost more CPU time than they save. A large
+// young generation spares most of its garbage collections.
+const V8_FLAGS = '--no-turbofan --no-maglev --min-semi-space-size=64 --max-semi-space-size=64';
+const args = [...launchOptions.args, `--js-flags=${V8_FLAGS}`];
 
 export default defineConfig({
   globalSetup: './test/support/prepare.js',

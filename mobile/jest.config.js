@@ -1,11 +1,10 @@
-// These packages ship ES modules or JSX, so Jest must transform them.
+// These packages ship ES modules or JSX, so Jest must transform them, except for their CommonJS builds.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native.*',
   '@react-native.*',
   '@?expo.*',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@gorhom',
   '@formatjs',
   'marked',
@@ -16,7 +15,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
   clearMocks: true,
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`, '/lib/commonjs/'],
 });
 
 export default {
