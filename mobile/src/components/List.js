@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP, GUTTER } from '../constants/theme.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
@@ -11,10 +11,19 @@ const getItemId = ({ id }) => id;
 // By default FlashList holds on to the row in view, which would leave new first rows hidden above it.
 const FROM_THE_TOP = { disabled: true };
 
-/** On a hidden screen, `children` update in a deferred render, so that they do not delay the visible screen. */
-function DeferredWhileHidden({ children }) {
+/**
+ * Decides when the FlashList in `children` gets new props. An urgent update passes at once, except on a hidden screen,
+ * where it is deferred. FlashList mutates its layout while rendering and can crash if React discards that render, so a
+ * deferred update or a transition passes only after its commit, in a synchronous render.
+ */
+function ListUpdateGate({ children }) {
   const deferredChildren = useDeferredValue(children);
-  return useIsFocused() ? children : deferredChildren;
+  const latestChildren = useIsFocused() ? children : deferredChildren;
+  const [committedChildren, setCommittedChildren] = useState(children);
+  useLayoutEffect(() => setCommittedChildren(latestChildren), [latestChildren]);
+
+  const isUrgentUpdate = latestChildren !== deferredChildren;
+  return isUrgentUpdate ? latestChildren : committedChildren;
 }
 
 /**
@@ -33,7 +42,7 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
 
   return (
     <View style={styles.list}>
-      <DeferredWhileHidden>
+      <ListUpdateGate>
         <FlashList
           data={data}
           keyExtractor={getItemId}
@@ -46,7 +55,7 @@ export default function List({ data, header, empty, action, onRefresh, ...props 
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: action ? 96 : 24 }}
           {...props}
         />
-      </DeferredWhileHidden>
+      </ListUpdateGate>
       {action && <FloatingButton style={styles.action} {...action} />}
     </View>
   );
