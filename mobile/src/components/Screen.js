@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { use, useCallback, useDeferredValue, useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,8 +21,6 @@ export default function Screen({ footer, onRefresh, scroll = true, children, ...
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
-  // A tab's header is painted first, and its list in the next render.
-  const isListMounted = useDeferredValue(true, scroll || !header.home);
   const { setToastOffset } = useFeedback();
   const bottomInset = tabBarHeight ?? insets.bottom;
 
@@ -48,7 +46,7 @@ export default function Screen({ footer, onRefresh, scroll = true, children, ...
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>{isListMounted && children}</View>
+          <View style={styles.fill}>{children}</View>
           {footerView}
         </KeyboardAvoidingView>
       )}
