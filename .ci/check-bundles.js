@@ -1,6 +1,8 @@
-// Fails unless the release bundles are made of shipped code alone.
+// Fails unless the release bundles are made of shipped code alone, and Android's is within its size limit.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
+
+const MAX_ANDROID_BYTES = 6_000_000;
 
 const read = (file) => JSON.parse(readFileSync(`mobile/dist/${file}`));
 
@@ -16,7 +18,8 @@ for (const platform of ['android', 'ios']) {
     ours.filter((source) => /(?:^|\/)(?:dev|test|bench)\//.test(source)),
     [],
   );
-  console.log(
-    `${platform}: ${ours.length} files of ours, ${(statSync(`mobile/dist/${bundle}`).size / 1e6).toFixed(2)} MB of bytecode`,
-  );
+
+  const { size } = statSync(`mobile/dist/${bundle}`);
+  console.log(`${platform}: ${ours.length} files of ours, ${size} bytes of bytecode`);
+  if (platform === 'android') assert.ok(size <= MAX_ANDROID_BYTES, `the bytecode exceeds ${MAX_ANDROID_BYTES} bytes`);
 }
