@@ -15,7 +15,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
   clearMocks: true,
-  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`, '/lib/commonjs/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`, '/lib/commonjs/.*[.]js$'],
 });
 
 export default {
